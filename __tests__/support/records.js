@@ -1,0 +1,51 @@
+import { openWorkspace } from '../../src/api/workspace';
+import { memoryDriver } from './memoryDriver';
+
+export const US_MARKS = { decimal: '.', grouping: ',' };
+
+export const on = today => ({ today, now: `${today}T12:00:00.000Z` });
+export const MONDAY = on('2027-03-01');
+
+/** Opens a migrated, unseeded database, and returns its driver. */
+export async function openEmptyWorkspace(driver = memoryDriver()) {
+  const opening = await openWorkspace(async () => driver);
+  if (opening !== 'open') {
+    throw new Error(`The database is ${opening}`);
+  }
+  return driver;
+}
+
+export const aLine = changes => ({
+  programId: null,
+  programTerms: null,
+  description: 'Workshop',
+  quantity: 1,
+  unitPriceCents: 200000,
+  ...changes,
+});
+
+export const aQuoteInput = changes => ({
+  clientName: 'Ann Lee',
+  clientCompany: 'Acme',
+  clientEmail: 'ann@example.com',
+  clientPhone: null,
+  currency: 'USD',
+  lines: [aLine()],
+  discountPct: 0,
+  validUntil: '2027-03-31',
+  notes: '',
+  ...changes,
+});
+
+export const aProgramInput = changes => ({
+  title: 'Manager Basics',
+  category: 'coaching',
+  summary: 'For new managers.',
+  outcomes: ['Better one-to-ones', 'Clear delegation'],
+  durationWeeks: 8,
+  sessions: 6,
+  priceMinCents: 200000,
+  priceMaxCents: 350000,
+  currency: 'USD',
+  ...changes,
+});

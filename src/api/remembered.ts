@@ -1,0 +1,34 @@
+import { selectOne, write } from './database/connection';
+import type { Statement } from './database/sqlDriver';
+import { deleteRow, upsertRow } from './database/statements';
+
+export const REMEMBERED_KEYS = [
+  'currency',
+  'preparedBy',
+  'lastBackupOn',
+] as const;
+export type RememberedKey = (typeof REMEMBERED_KEYS)[number];
+
+export async function getRemembered(
+  key: RememberedKey,
+): Promise<string | null> {
+  const row = await selectOne<{ value: string }>(
+    'SELECT value FROM remembered WHERE id = ?',
+    [key],
+  );
+  return row?.value ?? null;
+}
+
+/** An empty value forgets the key. */
+export function remembering(key: RememberedKey, value: string): Statement {
+  return value
+    ? upsertRow('remembered', { id: key, value })
+    : deleteRow('remembered', key);
+}
+
+export function saveRemembered(
+  key: RememberedKey,
+  value: string,
+): Promise<void> {
+  return write(remembering(key, value));
+}

@@ -1,0 +1,29 @@
+import type { UnfinishedQuote } from '../types/quotes';
+import { select, write } from './database/connection';
+import type { Statement } from './database/sqlDriver';
+import { deleteRow, upsertRow } from './database/statements';
+
+/** Latest first. There is at most one for each open form. */
+export async function listUnfinishedQuotes(): Promise<UnfinishedQuote[]> {
+  const rows = await select<Omit<UnfinishedQuote, 'form'> & { form: string }>(
+    'SELECT id, quoteId, form, updatedAt FROM unfinishedQuotes ORDER BY updatedAt DESC',
+  );
+  return rows.map(row => ({ ...row, form: JSON.parse(row.form) }));
+}
+
+export function storingUnfinishedQuote(unfinished: UnfinishedQuote): Statement {
+  return upsertRow('unfinishedQuotes', {
+    ...unfinished,
+    form: JSON.stringify(unfinished.form),
+  });
+}
+
+export function saveUnfinishedQuote(
+  unfinished: UnfinishedQuote,
+): Promise<void> {
+  return write(storingUnfinishedQuote(unfinished));
+}
+
+export function deleteUnfinishedQuote(id: string): Promise<void> {
+  return write(deleteRow('unfinishedQuotes', id));
+}

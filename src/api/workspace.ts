@@ -1,0 +1,44 @@
+import { connect, inTurn, select } from './database/connection';
+import { migrate } from './database/migrate';
+import type { OpenDriver, Statement } from './database/sqlDriver';
+
+export type Opening = 'open' | 'in-use' | 'newer' | 'unreadable';
+
+/** Children before their parents. `meta` is not the user's, and stays. */
+const USER_TABLES = [
+  'unfinishedQuotes',
+  'quoteLog',
+  'quoteLines',
+  'quotes',
+  'programs',
+  'forecastLog',
+  'forecasts',
+  'inquiries',
+  'remembered',
+];
+
+export const EMPTYING_USER_TABLES: Statement[] = USER_TABLES.map(table => ({
+  sql: `DELETE FROM ${table}`,
+}));
+
+/** A database that cannot be used is left exactly as it was found. */
+export async function openWorkspace(openDriver: OpenDriver): Promise<Opening> {
+  try {
+    const driver = await openDriver();
+    if (driver === 'in-use') {
+      return driver;
+    }
+    await connect(driver);
+    return (await migrate()) === 'newer' ? 'newer' : 'open';
+  } catch {
+    return 'unreadable';
+  }
+}
+
+export function deleteAllData(): Promise<void> {
+  return inTurn(async commit => {
+    await commit(EMPTYING_USER_TABLES);
+    // The data is gone by now, so failing to shrink the file is not a failed delete.
+    await select('VACUUM').catch(() => {});
+  });
+}

@@ -1,0 +1,16 @@
+import type { Instant } from './time';
+
+export type InquiryInput = {
+  name: string;
+  company: string;
+  email: string;
+  phone: string | null;
+  topic: string;
+  message: string;
+};
+
+export type Inquiry = InquiryInput & {
+  id: string;
+  isFollowedUp: boolean;
+  createdAt: Instant;
+};

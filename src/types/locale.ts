@@ -1,0 +1,2 @@
+/** How the device writes numbers. */
+export type NumberMarks = { decimal: string; grouping: string };
