@@ -1,0 +1,47 @@
+import type { Tone } from '../../theme';
+import type { CompanyContent } from '../../types/company';
+import type { Chart } from '../charts/model';
+
+export type Fact = { label: string; value: string; tone?: Tone };
+
+export type PricedRow = {
+  /** May run to many lines. */
+  text: string;
+  detail: string | null;
+  bullets: string[];
+  quantity: string;
+  unitPrice: string;
+  amount: string;
+};
+
+export type Block =
+  /** Opens a section, and stays on the same page as the start of it. */
+  | { kind: 'heading'; text: string }
+  | { kind: 'paragraph'; caption?: string; text: string; tone?: Tone }
+  | { kind: 'facts'; facts: Fact[] }
+  /** Side by side where there is room. Each one's first line is its name. */
+  | { kind: 'parties'; parties: { caption: string; lines: string[] }[] }
+  | { kind: 'prices'; rows: PricedRow[]; sums: Fact[]; total: Fact }
+  | { kind: 'chart'; chart: Chart };
+
+export type Letterhead = { name: string; lines: string[] };
+
+/** What leaves the device. The preview, the text and the PDF each render it. */
+export type OutgoingDocument = {
+  title: string;
+  /** Without an extension. Make it with `fileNameFrom`. */
+  fileName: string;
+  letterhead: Letterhead;
+  blocks: Block[];
+};
+
+export function letterheadOf({
+  name,
+  office,
+  contact,
+}: CompanyContent): Letterhead {
+  return {
+    name,
+    lines: [office.addressText, `${contact.phone} · ${contact.email}`],
+  };
+}
