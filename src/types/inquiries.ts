@@ -14,3 +14,8 @@ export type Inquiry = InquiryInput & {
   isFollowedUp: boolean;
   createdAt: Instant;
 };
+
+export type InquirySummary = Pick<
+  Inquiry,
+  'id' | 'name' | 'company' | 'topic' | 'isFollowedUp' | 'createdAt'
+>;
