@@ -49,3 +49,17 @@ export const aProgramInput = changes => ({
   currency: 'USD',
   ...changes,
 });
+
+/** From MONDAY, it lands on 12 Apr 2027, 14 days early. */
+export const aGoalInput = changes => ({
+  title: 'Launch the academy',
+  totalMilestones: 10,
+  completedMilestones: 4,
+  remainingUnits: 60,
+  weeklyVelocity: 10,
+  focusHours: 20,
+  efficiencyPct: 20,
+  targetDate: '2027-04-26',
+  bufferDays: 7,
+  ...changes,
+});

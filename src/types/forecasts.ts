@@ -20,13 +20,28 @@ export type ForecastOutput = {
   varianceDays: number;
 };
 
-export type Forecast = ForecastInput &
+/** Inputs and what they gave, saved or not. */
+export type Calculation = ForecastInput &
   ForecastOutput & {
-    id: string;
-    /** Shared by a forecast and the earlier check-ins in its log. */
-    goalId: string;
-    title: string;
     /** The "today" that the outputs were worked out from. */
     calculatedOn: Day;
-    createdAt: Instant;
   };
+
+export type GoalInput = ForecastInput & { title: string };
+
+export type Forecast = Calculation & {
+  id: string;
+  /** Shared by a forecast and the earlier check-ins in its log. */
+  goalId: string;
+  title: string;
+  createdAt: Instant;
+};
+
+/** A goal's current forecast, with those that it replaced, oldest first. */
+export type Goal = Forecast & { log: Forecast[] };
+
+export type ForecastView = 'all' | 'late' | 'due';
+export type ForecastFilter = { search: string; view: ForecastView };
+
+/** The Forecaster's fields, as typed. */
+export type TypedGoal = Record<keyof GoalInput, string>;

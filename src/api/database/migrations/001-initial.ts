@@ -107,7 +107,8 @@ export const initialSchema: string[] = [
     ${FORECAST_COLUMNS},
     searchText TEXT NOT NULL
   ) STRICT`,
-  'CREATE INDEX forecastsInOrder ON forecasts (createdAt)',
+  'CREATE INDEX forecastsInOrder ON forecasts (createdAt, id, varianceDays, calculatedOn, remainingUnits, searchText)',
+  'CREATE INDEX forecastsLateFirst ON forecasts (varianceDays > 0, createdAt, id)',
   'CREATE INDEX forecastsByDay ON forecasts (calculatedOn, completionPct, completedMilestones)',
 
   `CREATE TABLE forecastLog (
