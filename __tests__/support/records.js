@@ -63,3 +63,13 @@ export const aGoalInput = changes => ({
   bufferDays: 7,
   ...changes,
 });
+
+export const anInquiryInput = changes => ({
+  name: 'Ann Lee',
+  company: 'Acme',
+  email: 'ann@example.com',
+  phone: '(202) 555-0142 ext. 12',
+  topic: 'Team coaching',
+  message: 'We have six new managers.\nCan you start in May?',
+  ...changes,
+});

@@ -41,7 +41,8 @@ function toPlainCharacter(character: string): string {
     : character;
 }
 
-function toPlainText(typed: string): string {
+/** ASCII digits, signs and spaces, whatever keyboard or app the text came from. */
+export function toPlainText(typed: string): string {
   return typed
     .replace(/[\u061C\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
     .replace(/[\u0660-\uFFE6]/g, toPlainCharacter)

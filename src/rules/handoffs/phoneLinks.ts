@@ -1,0 +1,50 @@
+import { toPlainText } from '../typedNumbers';
+
+/** `number` is digits, after a `+` if it has a country code. */
+export type Dialable = { number: string; extension: string | null };
+
+const FEWEST_DIGITS = 3;
+/** E.164's limit. */
+const MOST_DIGITS = 15;
+
+// "Mobile: " before the number, and " (office)" after it. Capitals
+// after it may spell out digits, as in 1 800 FLOWERS, so they are no label.
+const LABEL_BEFORE = /^[^\d+(]*[ :.]/;
+const LABEL_AFTER = / (?:\([^\d()]+\)|[A-Z]?[a-z]+)$/;
+const EXTENSION =
+  /[ ,;(-]*(?:(?:extension|extn?|x|poste|durchwahl|dw)[.:= ]*#?|[#,;]) ?(\d{1,6})[#)]?$/i;
+const ONE_NUMBER = /^\(?\+?[\d ().·/-]+$/;
+// A slash follows an area code. Any later, and it sets off a second number.
+const SECOND_NUMBER = /^(?:\(?\+\D*\d)?(?:[^\d+]*\d){7}.*\//;
+const BRACKETED_ZERO = /^(\(?(?:\+|00) ?(\d{1,3})\)?[ .-]*)\( ?0/;
+/** Italy, San Marino, the Vatican, Ivory Coast, Benin, Gabon and Congo. */
+const ZERO_IS_DIALLED = ['39', '378', '379', '225', '229', '241', '242'];
+
+/** In "+44 (0)20", the zero is dialled only from inside the country. */
+function withoutTrunkZero(text: string): string {
+  return text.replace(BRACKETED_ZERO, (whole, start: string, code: string) =>
+    ZERO_IS_DIALLED.includes(code) ? whole : start,
+  );
+}
+
+/** Null unless the text holds exactly one number, so that none is misdialled. */
+export function readPhone(typed: string): Dialable | null {
+  const text = toPlainText(typed)
+    .replace(LABEL_BEFORE, '')
+    .replace(LABEL_AFTER, '');
+  const written = text.replace(EXTENSION, '');
+  if (!ONE_NUMBER.test(written) || SECOND_NUMBER.test(written)) {
+    return null;
+  }
+  const plus = written.includes('+') ? '+' : '';
+  const digits = withoutTrunkZero(written).replace(/\D/g, '');
+  const { length } = digits.replace(/^(?:00|011)/, '');
+  return digits.length < FEWEST_DIGITS || length > MOST_DIGITS
+    ? null
+    : { number: plus + digits, extension: EXTENSION.exec(text)?.[1] ?? null };
+}
+
+/** RFC 3966. A local number gets no `phone-context`, which a dialer would dial. */
+export function phoneLink({ number, extension }: Dialable): string {
+  return `tel:${number}${extension ? `;ext=${extension}` : ''}`;
+}
