@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#0E1734</color>
+</resources>
