@@ -1,4 +1,5 @@
 import { openWorkspace } from '../../src/api/workspace';
+import { calculateForecast } from '../../src/rules/forecasts/formula';
 import { memoryDriver } from './memoryDriver';
 
 export const US_MARKS = { decimal: '.', grouping: ',' };
@@ -73,3 +74,6 @@ export const anInquiryInput = changes => ({
   message: 'We have six new managers.\nCan you start in May?',
   ...changes,
 });
+
+export const aCalculation = changes =>
+  calculateForecast(aGoalInput(changes), MONDAY.today);

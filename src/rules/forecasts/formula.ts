@@ -26,7 +26,7 @@ export function adjustedVelocityOf(input: ForecastInput): Big {
 }
 
 /** The days come from the rounded weeks. */
-export function durationOf(
+function durationOf(
   units: BigSource,
   velocity: BigSource,
 ): { weeks: number; days: number } {
@@ -35,6 +35,10 @@ export function durationOf(
     weeks: weeks.toNumber(),
     days: weeks.times(DAYS_IN_WEEK).round(0, Big.roundUp).toNumber(),
   };
+}
+
+export function workDaysOf(input: ForecastInput): number {
+  return durationOf(input.remainingUnits, adjustedVelocityOf(input)).days;
 }
 
 /** The days left for work once the buffer is set aside. */

@@ -1,0 +1,146 @@
+import { COMPANY } from '../../src/constants/company';
+import { describeChart } from '../../src/rules/charts/wording';
+import { daysAfter } from '../../src/rules/days';
+import { forecastReport } from '../../src/rules/documents/forecastReport';
+import { plainTextOf } from '../../src/rules/documents/plainText';
+import { calculateForecast } from '../../src/rules/forecasts/formula';
+import {
+  burnDownOf,
+  changesOf,
+  paceFactsOf,
+} from '../../src/rules/forecasts/progress';
+import { aGoalInput, MONDAY, US_MARKS } from '../support/records';
+
+/** Each check-in is [days since MONDAY, remaining work, other changes]. */
+function goalAfter(...checkIns) {
+  const forecasts = [[0, 60], ...checkIns].map(
+    ([days, remainingUnits, changes]) =>
+      calculateForecast(
+        aGoalInput({ remainingUnits, ...changes }),
+        daysAfter(MONDAY.today, days),
+      ),
+  );
+  return { ...forecasts.pop(), log: forecasts };
+}
+
+const pace = (...checkIns) =>
+  paceFactsOf(goalAfter(...checkIns), US_MARKS).map(({ value }) => value);
+
+test.each([
+  [
+    [7, 58],
+    ['Slipped 6 days', '2 units done'],
+  ],
+  [
+    [7, 48],
+    ['Forecast date held', '12 units done'],
+  ],
+  [
+    [7, 36],
+    ['Gained 7 days', '24 units done'],
+  ],
+  [
+    [0, 60.3],
+    ['Forecast date held', 'Work grew by 0.3 units'],
+  ],
+  [
+    [7, 60, { targetDate: '2027-05-03' }],
+    [
+      'Slipped 7 days',
+      'Work stood still',
+      'Target moved from 26 Apr 2027 to 3 May 2027',
+    ],
+  ],
+])('the check-in %j reads %j', (checkIn, changes) => {
+  const goal = goalAfter(checkIn);
+  expect(changesOf(goal.log[0], goal, US_MARKS)).toEqual(changes);
+});
+
+describe('observed pace', () => {
+  test('needs check-ins a week apart', () => {
+    expect(pace()).toEqual([]);
+    expect(pace([3, 55], [6, 50])).toEqual([]);
+  });
+
+  test('is not adjusted for focus and efficiency a second time', () => {
+    expect(pace([7, 50, { focusHours: 30 }])).toEqual([
+      '18 a week',
+      '10 a week since 1 Mar 2027',
+      'Lands 19 Apr 2027, 7 days early',
+    ]);
+  });
+
+  test('is not rounded before it gives a date', () => {
+    expect(pace([9, 59])).toEqual([
+      '12 a week',
+      '0.78 a week since 1 Mar 2027',
+      'Lands 30 Aug 2028, 492 days late',
+    ]);
+  });
+
+  test('looks back four weeks, or to the last check-in before that', () => {
+    expect(pace([7, 40], [28, 32], [35, 28])[1]).toBe(
+      '3 a week since 8 Mar 2027',
+    );
+    expect(pace([7, 40], [42, 30])[1]).toBe('2 a week since 8 Mar 2027');
+  });
+
+  test('starts from a figure as it was corrected the same day', () => {
+    expect(pace([0, 70], [7, 65])[1]).toBe('5 a week since 1 Mar 2027');
+  });
+
+  test.each([
+    [60, 'Work stood still'],
+    [61, 'Work grew by 1 unit'],
+  ])('with %d left, says "%s" and gives no date', (left, words) => {
+    expect(pace([7, left]).slice(1)).toEqual([
+      `${words} since 1 Mar 2027`,
+      'No date, as the work is not shrinking',
+    ]);
+  });
+
+  test('gives no date past 9999, and none once the work is done', () => {
+    expect(pace([0, 9000], [7, 8999.99])[2]).toBe('Lands after the year 9999');
+    expect(pace([7, 0])).toEqual(['12 a week', '60 a week since 1 Mar 2027']);
+  });
+});
+
+test('the burn-down shows the actual work, the projection through the buffer, and the target', () => {
+  const chart = burnDownOf(goalAfter([7, 5], [7, 48]), US_MARKS);
+  expect(chart.series.map(({ points }) => points.map(Object.values))).toEqual([
+    [
+      ['2027-03-01', 60],
+      ['2027-03-08', 48],
+    ],
+    [
+      ['2027-03-08', 48],
+      ['2027-04-05', 0],
+      ['2027-04-12', 0],
+    ],
+  ]);
+  expect(describeChart(chart)).toMatch('Target: 26 Apr 2027');
+  expect(burnDownOf(goalAfter([7, 0]), US_MARKS).series).toHaveLength(1);
+});
+
+test('a report dates the figures of each goal, and says what a late one would take', () => {
+  const late = goalAfter([
+    7,
+    60,
+    { title: 'Hire leads', targetDate: '2027-04-12' },
+  ]);
+  const report = forecastReport([late, goalAfter()], {
+    company: COMPANY,
+    marks: US_MARKS,
+    today: '2027-03-10',
+  });
+  const text = plainTextOf(report);
+  expect(report.fileName).toBe('Forecast-2027-03-10-2-goals');
+  expect(text).toMatch('Report date: 10 Mar 2027\n2 goals: 1 late, 1 on time');
+  expect(text).toMatch(
+    'Hire leads\n\nLands 19 Apr 2027, 7 days late\n\nWorked out on: 8 Mar 2027',
+  );
+  expect(text).toMatch('• Focus 25 hours a week');
+  expect(text).toMatch(
+    'Launch the academy\n\nLands 12 Apr 2027, 14 days early\n\nWorked out on: 1 Mar 2027',
+  );
+});

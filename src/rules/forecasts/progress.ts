@@ -1,0 +1,161 @@
+import Big from 'big.js';
+import type { Forecast, Goal } from '../../types/forecasts';
+import type { NumberMarks } from '../../types/locale';
+import type { Chart, ChartSeries } from '../charts/model';
+import { daysAfter, daysBetween, formatDay } from '../days';
+import { divide, formatNumber } from '../decimals';
+import type { Fact } from '../documents/model';
+import { isFinished } from './checkIns';
+import { DAYS_IN_WEEK, landingOf } from './formula';
+import {
+  formatDays,
+  formatLanding,
+  formatPace,
+  formatUnits,
+  toneOf,
+} from './wording';
+
+/** Long enough to even out one odd week, short enough to follow a change of pace. */
+const PACE_WINDOW_DAYS = 4 * DAYS_IN_WEEK;
+
+/** A goal's forecasts in date order. Of several on one day, the last corrects the rest. */
+function dailyForecastsOf(goal: Goal): Forecast[] {
+  const byDay = new Map(
+    [...goal.log, goal].map(entry => [entry.calculatedOn, entry]),
+  );
+  return [...byDay.values()].sort((one, other) =>
+    one.calculatedOn < other.calculatedOn ? -1 : 1,
+  );
+}
+
+/** "Slipped 6 days" */
+export function slipOf(previous: Forecast, next: Forecast): string {
+  const days = daysBetween(previous.forecastDate, next.forecastDate);
+  return days === 0
+    ? 'Forecast date held'
+    : `${days > 0 ? 'Slipped' : 'Gained'} ${formatDays(Math.abs(days))}`;
+}
+
+function workChangeOf(done: Big, marks: NumberMarks): string {
+  if (done.eq(0)) {
+    return 'Work stood still';
+  }
+  return done.gt(0)
+    ? `${formatUnits(done, marks)} done`
+    : `Work grew by ${formatUnits(done.abs(), marks)}`;
+}
+
+/** What a check-in changed, the forecast date first. */
+export function changesOf(
+  previous: Forecast,
+  next: Forecast,
+  marks: NumberMarks,
+): string[] {
+  const changes = [
+    slipOf(previous, next),
+    workChangeOf(
+      Big(previous.remainingUnits).minus(next.remainingUnits),
+      marks,
+    ),
+  ];
+  return previous.targetDate === next.targetDate
+    ? changes
+    : [
+        ...changes,
+        `Target moved from ${formatDay(previous.targetDate)} to ${formatDay(next.targetDate)}`,
+      ];
+}
+
+/** The earliest forecast in the window, or else the latest before it; at least a week old. */
+function paceBaselineOf(goal: Goal): Forecast | undefined {
+  const latest = daysAfter(goal.calculatedOn, -DAYS_IN_WEEK);
+  const earliest = daysAfter(goal.calculatedOn, -PACE_WINDOW_DAYS);
+  const oldEnough = dailyForecastsOf(goal).filter(
+    ({ calculatedOn }) => calculatedOn <= latest,
+  );
+  return (
+    oldEnough.find(({ calculatedOn }) => calculatedOn >= earliest) ??
+    oldEnough.at(-1)
+  );
+}
+
+/** The assumed pace, the observed one and the date it implies. None until check-ins span a week. */
+export function paceFactsOf(goal: Goal, marks: NumberMarks): Fact[] {
+  const baseline = paceBaselineOf(goal);
+  if (!baseline) {
+    return [];
+  }
+  const days = daysBetween(baseline.calculatedOn, goal.calculatedOn);
+  const done = Big(baseline.remainingUnits).minus(goal.remainingUnits);
+  const doneTimesWeek = done.times(DAYS_IN_WEEK);
+  const observed = done.gt(0)
+    ? `${formatPace(divide(doneTimesWeek, days, 2).toNumber(), marks)} a week`
+    : workChangeOf(done, marks);
+  const paces = [
+    {
+      label: 'Assumed pace',
+      value: `${formatPace(goal.adjustedVelocity, marks)} a week`,
+    },
+    {
+      label: 'Observed pace',
+      value: `${observed} since ${formatDay(baseline.calculatedOn)}`,
+    },
+  ];
+  if (isFinished(goal)) {
+    return paces;
+  }
+  const label = 'At that pace';
+  if (done.lte(0)) {
+    return [
+      ...paces,
+      { label, value: 'No date, as the work is not shrinking', tone: 'bad' },
+    ];
+  }
+  // Focus and efficiency are already in what was observed. Multiplying both
+  // sides by the days keeps the pace exact.
+  const landing = landingOf(
+    Big(goal.remainingUnits).times(days),
+    doneTimesWeek,
+    goal,
+    goal.calculatedOn,
+  );
+  return [
+    ...paces,
+    {
+      label,
+      value: `Lands ${formatLanding(landing)}`,
+      tone: landing ? toneOf(landing) : 'bad',
+    },
+  ];
+}
+
+/** The work runs out before the buffer, which the projection crosses flat. */
+function projectionOf(goal: Goal): ChartSeries {
+  const { calculatedOn, remainingUnits, forecastDate, bufferDays } = goal;
+  const ends = new Set([daysAfter(forecastDate, -bufferDays), forecastDate]);
+  return {
+    name: 'Projection',
+    dashed: true,
+    tone: toneOf(goal),
+    points: [
+      { day: calculatedOn, value: remainingUnits },
+      ...[...ends].map(day => ({ day, value: 0 })),
+    ],
+  };
+}
+
+export function burnDownOf(goal: Goal, marks: NumberMarks): Chart {
+  const actual = {
+    name: 'Actual',
+    points: dailyForecastsOf(goal).map(entry => ({
+      day: entry.calculatedOn,
+      value: entry.remainingUnits,
+    })),
+  };
+  return {
+    measure: 'Remaining work units',
+    formatValue: value => formatNumber(value, marks),
+    series: isFinished(goal) ? [actual] : [actual, projectionOf(goal)],
+    marker: { label: 'Target', day: goal.targetDate },
+  };
+}
