@@ -3,12 +3,20 @@ import { select, write } from './database/connection';
 import type { Statement } from './database/sqlDriver';
 import { deleteRow, upsertRow } from './database/statements';
 
+type UnfinishedRow = Omit<UnfinishedQuote, 'form'> & { form: string };
+
+export const UNFINISHED_COLUMNS = 'id, quoteId, form, updatedAt';
+
+export function unfinishedFromRow(row: UnfinishedRow): UnfinishedQuote {
+  return { ...row, form: JSON.parse(row.form) };
+}
+
 /** Latest first. There is at most one for each open form. */
 export async function listUnfinishedQuotes(): Promise<UnfinishedQuote[]> {
-  const rows = await select<Omit<UnfinishedQuote, 'form'> & { form: string }>(
-    'SELECT id, quoteId, form, updatedAt FROM unfinishedQuotes ORDER BY updatedAt DESC',
+  const rows = await select<UnfinishedRow>(
+    `SELECT ${UNFINISHED_COLUMNS} FROM unfinishedQuotes ORDER BY updatedAt DESC`,
   );
-  return rows.map(row => ({ ...row, form: JSON.parse(row.form) }));
+  return rows.map(unfinishedFromRow);
 }
 
 export function storingUnfinishedQuote(unfinished: UnfinishedQuote): Statement {
