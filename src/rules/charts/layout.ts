@@ -28,12 +28,20 @@ const DOT_RADIUS = 3;
 const GRID_PEN: Pen = { color: theme.colors.divider, width: 1 };
 const MARKER_PEN: Pen = { color: theme.colors.muted, width: 1, dashes: [2, 3] };
 
-export function penOf({ tone, dashed }: ChartSeries): Pen {
+function penOf({ tone, dashed }: ChartSeries): Pen {
   return {
     color: tone ? theme.tones[tone].text : theme.colors.accent,
     width: dashed ? 1.5 : 2,
     dashes: dashed ? [5, 4] : undefined,
   };
+}
+
+/** Empty for a single series, which needs no key. */
+export function legendOf(chart: Chart): (Pen & { name: string })[] {
+  const drawn = chart.series.filter(({ points }) => points.length > 0);
+  return drawn.length > 1
+    ? drawn.map(series => ({ ...penOf(series), name: series.name }))
+    : [];
 }
 
 function extent(numbers: number[]): [least: number, most: number] {

@@ -5,7 +5,8 @@ import type { Chart } from '../charts/model';
 export type Fact = { label: string; value: string; tone?: Tone };
 
 export type PricedRow = {
-  /** May run to many lines. */
+  /** Stands out above `text`. Either may be empty. */
+  title: string;
   text: string;
   detail: string | null;
   bullets: string[];
@@ -13,6 +14,13 @@ export type PricedRow = {
   unitPrice: string;
   amount: string;
 };
+
+export const PRICE_COLUMNS = {
+  title: 'Description',
+  quantity: 'Qty',
+  unitPrice: 'Unit price',
+  amount: 'Amount',
+} as const;
 
 export type Block =
   /** Opens a section, and stays on the same page as the start of it. */
@@ -23,6 +31,8 @@ export type Block =
   | { kind: 'parties'; parties: { caption: string; lines: string[] }[] }
   | { kind: 'prices'; rows: PricedRow[]; sums: Fact[]; total: Fact }
   | { kind: 'chart'; chart: Chart };
+
+export type BlockOf<Kind> = Extract<Block, { kind: Kind }>;
 
 export type Letterhead = { name: string; lines: string[] };
 

@@ -9,9 +9,9 @@ function factLine({ label, value }: Fact): string {
 
 // Mail is read in a proportional font, so nothing is lined up in columns.
 function rowText(row: PricedRow, index: number): string {
+  const description = [row.title, row.text, row.detail].filter(Boolean);
   return [
-    ...`${index + 1}. ${row.text}`.split('\n'),
-    ...(row.detail ? [row.detail] : []),
+    ...`${index + 1}. ${description.join('\n')}`.split('\n'),
     ...row.bullets.map(bullet => `• ${bullet}`),
     `${row.quantity} × ${row.unitPrice} = ${row.amount}`,
   ].join(`\n${INDENT}`);

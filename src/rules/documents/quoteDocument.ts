@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { LIMITS } from '../../constants/limits';
 import type { CompanyContent } from '../../types/company';
 import type { NumberMarks } from '../../types/locale';
 import type { Quote, QuoteLine } from '../../types/quotes';
@@ -30,10 +31,18 @@ function discountLabel(discountPct: number, marks: NumberMarks): string {
     : 'Discount';
 }
 
+/** The first line is the title, unless it is a paragraph in itself. */
+function titled(description: string): Pick<PricedRow, 'title' | 'text'> {
+  const [title = '', ...rest] = description.split('\n');
+  return title.length > LIMITS.lineCharacters
+    ? { title: '', text: description }
+    : { title, text: rest.join('\n') };
+}
+
 function pricesOf(quote: Quote, marks: NumberMarks): Block {
   const money = (cents: number) => formatMoney(cents, quote.currency, marks);
   const rowOf = (line: QuoteLine): PricedRow => ({
-    text: line.description,
+    ...titled(line.description),
     detail: line.programTerms && formatTerms(line.programTerms),
     bullets: line.programTerms?.outcomes ?? [],
     quantity: formatNumber(line.quantity, marks),
