@@ -20,6 +20,12 @@ module.exports = {
       transformIgnorePatterns,
     },
     {
+      displayName: 'native',
+      testMatch: ['<rootDir>/__tests__/native/**/*.test.js'],
+      setupFiles: ['<rootDir>/__tests__/support/seedProperties.js'],
+      transformIgnorePatterns,
+    },
+    {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',

@@ -4,14 +4,16 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const root = path.join(__dirname, '../..');
-const hermes = path.join(
-  root,
-  'node_modules/hermes-engine-cli',
-  { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[
-    process.platform
-  ],
-  'hermes',
-);
+const SYSTEM_FOLDER = {
+  linux: 'linux64-bin',
+  darwin: 'osx-bin',
+  win32: 'win64-bin',
+}[process.platform];
+
+export const hermesProgram = (folder, name) =>
+  path.join(root, 'node_modules', folder, SYSTEM_FOLDER, name);
+
+const hermes = hermesProgram('hermes-engine-cli', 'hermes');
 
 // The app's Hermes has this, and the older one that runs here does not.
 const ARRAY_AT = `Object.defineProperty(Array.prototype, 'at', {
