@@ -1,16 +1,14 @@
 import fc from 'fast-check';
 import { COMPANY } from '../../src/constants/company';
 import { paperFor } from '../../src/rules/documents/paper';
+import { openFont, openFontsFor } from '../../src/rules/documents/pdf/fonts';
 import { makePdf } from '../../src/rules/documents/pdf/makePdf';
 import { layOutPages } from '../../src/rules/documents/pdf/pages';
-import {
-  openFont,
-  typesetterFor,
-} from '../../src/rules/documents/pdf/typesetter';
+import { typesetterFor } from '../../src/rules/documents/pdf/typesetter';
 import { forPrint, unprintableIn } from '../../src/rules/documents/printable';
 import { aBurnDown } from '../support/charts';
 import { aQuoteDocument } from '../support/documents';
-import { fontFiles, readPdf } from '../support/pdfs';
+import { fontFiles, readFont, readPdf } from '../support/pdfs';
 import { aLine } from '../support/records';
 
 const files = fontFiles();
@@ -46,7 +44,7 @@ function expectNothingCutOrOverprinted({ width, height, pieces }) {
 }
 
 async function printed(document, paper = A4) {
-  const pdf = readPdf(await makePdf(document, paper, files));
+  const pdf = readPdf(await makePdf(document, paper, readFont));
   pdf.pages.forEach(expectNothingCutOrOverprinted);
   return pdf;
 }
@@ -204,8 +202,8 @@ test('a report keeps each heading on the page of its chart', async () => {
   }
 });
 
-test('wherever the pages break, no text is lost and the total is never alone', () => {
-  const typesetter = typesetterFor(files);
+test('wherever the pages break, no text is lost and the total is never alone', async () => {
+  const typesetter = typesetterFor(await openFontsFor('', readFont));
   const rowCounts = fc.array(
     fc.oneof(fc.integer({ min: 1, max: 4 }), fc.integer({ min: 1, max: 70 })),
     {
@@ -253,7 +251,7 @@ describe('characters that the fonts lack', () => {
       clientName: 'דנה 🎉',
     });
     expect(unprintableIn(document)).toEqual(['株式会社', '🎉', 'דנה']);
-    await expect(makePdf(document, A4, files)).rejects.toThrow(RangeError);
+    await expect(makePdf(document, A4, readFont)).rejects.toThrow(RangeError);
   });
 
   test('do not count in notes that are left out', () => {

@@ -7,13 +7,11 @@ import { aBurnDown } from './charts';
 async function make({ document, fonts, withChart }) {
   const start = Date.now();
   const { makePdf } = require('../../src/rules/documents/pdf/makePdf');
-  const files = Object.fromEntries(
-    Object.entries(fonts).map(([face, file]) => [face, toByteArray(file)]),
-  );
+  const readFont = async face => toByteArray(fonts[face]);
   if (withChart) {
     document.blocks.push({ kind: 'chart', chart: aBurnDown() });
   }
-  const pdf = fromByteArray(await makePdf(document, paperFor('DE'), files));
+  const pdf = fromByteArray(await makePdf(document, paperFor('DE'), readFont));
   return JSON.stringify({ pdf, milliseconds: Date.now() - start });
 }
 

@@ -10,6 +10,8 @@ export const fontFiles = () => ({
   contentStrong: fontFile('Lato-Bold'),
 });
 
+export const readFont = async face => fontFiles()[face];
+
 /**
  * Reads a PDF with pdf.js, in a process of its own because Jest cannot load it.
  * Gives `{ title, text, pages: [{ width, height, text, pieces }] }`.

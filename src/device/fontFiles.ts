@@ -6,23 +6,14 @@ import {
 import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { theme } from '../theme';
-import type { FontFiles, PdfFace } from '../types/fonts';
+import type { PdfFace } from '../types/fonts';
 
-async function readFace(face: PdfFace): Promise<Uint8Array> {
+/** The same files that the system draws the app's text with. */
+export async function readFont(face: PdfFace): Promise<Uint8Array> {
   const file = `${theme.fonts[face]}.ttf`;
   return toByteArray(
     await (Platform.OS === 'android'
       ? readFileAssets(`fonts/${file}`, 'base64')
       : readFile(`${MainBundlePath}/${file}`, 'base64')),
   );
-}
-
-/** The same files that the system draws the app's text with. */
-export async function readFontFiles(): Promise<FontFiles> {
-  const [nameStrong, content, contentStrong] = await Promise.all([
-    readFace('nameStrong'),
-    readFace('content'),
-    readFace('contentStrong'),
-  ]);
-  return { nameStrong, content, contentStrong };
 }

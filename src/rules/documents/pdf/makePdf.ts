@@ -10,17 +10,20 @@ import {
   setFontAndSize,
   setLineJoin,
   showText,
+  waitForTick,
   type Color,
   type PDFFont,
   type PDFPage,
 } from 'pdf-lib';
-import type { FontFiles, PdfFace } from '../../../types/fonts';
+import type { FontReader, PdfFace } from '../../../types/fonts';
 import type { OutgoingDocument } from '../model';
 import type { Paper } from '../paper';
+import { plainTextOf } from '../plainText';
 import { unprintableIn } from '../printable';
+import { openFontsFor, type OpenFonts } from './fonts';
 import { layOutPages } from './pages';
 import type { Mark } from './strips';
-import { openFont, typesetterFor } from './typesetter';
+import { typesetterFor } from './typesetter';
 
 /** Screen pens look heavy on paper. */
 const PEN_SCALE = 0.7;
@@ -78,11 +81,29 @@ function draw(
   }
 }
 
+async function embed(
+  { nameStrong, content, contentStrong }: OpenFonts,
+  pdf: PDFDocument,
+): Promise<Record<PdfFace, PDFFont>> {
+  // pdf-lib is handed each font as it is, so that none is parsed twice.
+  const subsetOf = (font: typeof content) => {
+    pdf.registerFontkit({ create: () => font });
+    return pdf.embedFont(new Uint8Array(), { subset: true });
+  };
+  const archivo = await subsetOf(nameStrong);
+  return {
+    nameStrong: archivo,
+    content: await subsetOf(content),
+    contentStrong:
+      contentStrong === nameStrong ? archivo : await subsetOf(contentStrong),
+  };
+}
+
 /** This module and its libraries are large: import it on first use. */
 export async function makePdf(
   document: OutgoingDocument,
   paper: Paper,
-  files: FontFiles,
+  readFont: FontReader,
 ): Promise<Uint8Array> {
   // A missing glyph would print as a box, with no error.
   if (unprintableIn(document).length > 0) {
@@ -92,21 +113,17 @@ export async function makePdf(
   pdf.setTitle(document.title, { showInWindowTitleBar: true });
   pdf.setAuthor(document.letterhead.name);
   pdf.setLanguage('en');
-  pdf.registerFontkit({ create: openFont });
-  const embed = (face: PdfFace) => pdf.embedFont(files[face], { subset: true });
-  const fonts = {
-    nameStrong: await embed('nameStrong'),
-    content: await embed('content'),
-    contentStrong: await embed('contentStrong'),
-  };
+  const opened = await openFontsFor(plainTextOf(document), readFont);
+  const fonts = await embed(opened, pdf);
 
-  for (const marks of layOutPages(document, paper, typesetterFor(files))) {
+  for (const marks of layOutPages(document, paper, typesetterFor(opened))) {
     const page = pdf.addPage([paper.width, paper.height]);
     for (const [face, font] of Object.entries(fonts)) {
       page.node.setFontDictionary(PDFName.of(face), font.ref);
     }
     page.pushOperators(setLineJoin(LineJoinStyle.Round));
     marks.forEach(mark => draw(mark, page, fonts));
+    await waitForTick();
   }
   return pdf.save({ useObjectStreams: false });
 }

@@ -1,6 +1,7 @@
-import fontkit, { type Font, type GlyphRun } from '@pdf-lib/fontkit';
-import type { FontFiles, PdfFace } from '../../../types/fonts';
+import type { Font } from '@pdf-lib/fontkit';
+import type { PdfFace } from '../../../types/fonts';
 import { forPrint } from '../printable';
+import { covers, type OpenFonts } from './fonts';
 
 export type TextStyle = { face: PdfFace; size: number; color: string };
 /** One line, ready to draw. */
@@ -11,42 +12,20 @@ export type Typesetter = {
   wrap: (text: string, style: TextStyle, width: number) => SetLine[];
 };
 
-/**
- * Opens a font with one glyph to a character. Reading Lato's shaping tables
- * would double the time a PDF takes on a phone, for ligatures alone: pdf-lib
- * ignores kerning.
- */
-export function openFont(file: Uint8Array): Font {
-  const font = fontkit.create(file);
-  font.layout = text => ({ glyphs: font.glyphsForString(text) }) as GlyphRun;
-  return font;
-}
+/** A character's width in ems, from its code. */
+type Ruler = (code: number) => number;
 
-type Ruler = { covers: (text: string) => boolean; ems: (at: number) => number };
-
-function rulerFor(file: Uint8Array): Ruler {
-  const font = openFont(file);
-  const widths = new Map<number, number>();
-  return {
-    covers: text =>
-      [...new Set(text.replace(/\n/g, ''))].every(character =>
-        font.hasGlyphForCodePoint(character.charCodeAt(0)),
-      ),
-    ems: code => {
-      let width = widths.get(code);
-      if (width === undefined) {
-        width = font.glyphForCodePoint(code).advanceWidth / font.unitsPerEm;
-        widths.set(code, width);
-      }
-      return width;
-    },
-  };
+function rulerFor(font: Font): Ruler {
+  const widths: number[] = [];
+  return code =>
+    (widths[code] ??=
+      font.glyphForCodePoint(code).advanceWidth / font.unitsPerEm);
 }
 
 /** Breaks at a space or after a hyphen, and inside a word only if it must. */
 function breakParagraph(
   paragraph: string,
-  { ems }: Ruler,
+  ruler: Ruler,
   room: number,
 ): { text: string; ems: number }[] {
   const lines = [];
@@ -60,7 +39,7 @@ function breakParagraph(
       if (endsWord && end > start && paragraph[end - 1] !== ' ') {
         lastBreak = [end, used];
       }
-      const width = ems(paragraph.charCodeAt(end));
+      const width = ruler(paragraph.charCodeAt(end));
       if (used + width > room && end > start) {
         [end, used] = lastBreak ?? [end, used];
         break;
@@ -76,11 +55,11 @@ function breakParagraph(
   return lines;
 }
 
-export function typesetterFor(files: FontFiles): Typesetter {
+export function typesetterFor(fonts: OpenFonts): Typesetter {
   const rulers: Record<PdfFace, Ruler> = {
-    nameStrong: rulerFor(files.nameStrong),
-    content: rulerFor(files.content),
-    contentStrong: rulerFor(files.contentStrong),
+    nameStrong: rulerFor(fonts.nameStrong),
+    content: rulerFor(fonts.content),
+    contentStrong: rulerFor(fonts.contentStrong),
   };
 
   const wrap: Typesetter['wrap'] = (
@@ -89,9 +68,9 @@ export function typesetterFor(files: FontFiles): Typesetter {
     width,
   ) => {
     const text = forPrint(typed);
-    // Archivo has no Greek or Cyrillic, and a name should not mix two faces.
+    // The whole text changes face, so that a name never mixes two.
     const face =
-      wanted === 'nameStrong' && !rulers.nameStrong.covers(text)
+      wanted === 'nameStrong' && !covers(fonts.nameStrong, text)
         ? 'contentStrong'
         : wanted;
     return text
