@@ -5,6 +5,7 @@ const untranspiledPackages = [
   '@shopify/flash-list',
   '@dr.pogodin',
   'standard-navigation',
+  'uuid',
 ];
 const transformIgnorePatterns = [
   `node_modules/(?!(${untranspiledPackages.join('|')})/)`,

@@ -1,3 +1,4 @@
+import { DEFAULT_CURRENCY } from '../rules/currencies';
 import { selectOne, write } from './database/connection';
 import type { Statement } from './database/sqlDriver';
 import { deleteRow, upsertRow } from './database/statements';
@@ -31,4 +32,8 @@ export function saveRemembered(
   value: string,
 ): Promise<void> {
   return write(remembering(key, value));
+}
+
+export async function getLastCurrency(): Promise<string> {
+  return (await getRemembered('currency')) ?? DEFAULT_CURRENCY;
 }

@@ -1,5 +1,5 @@
 import type { Tone } from '../theme';
-import type { ProgramCategory } from '../types/programs';
+import { PROGRAM_CATEGORIES, type ProgramCategory } from '../types/programs';
 import type { QuoteStatus } from '../types/quotes';
 
 type TonedLabel = { label: string; tone: Tone };
@@ -16,3 +16,8 @@ export const CATEGORY_LABELS: Record<ProgramCategory, TonedLabel> = {
   coaching: { label: 'Coaching', tone: 'indigo' },
   operational_rhythm: { label: 'Operational rhythm', tone: 'sky' },
 };
+
+export const CATEGORY_OPTIONS = PROGRAM_CATEGORIES.map(value => ({
+  value,
+  label: CATEGORY_LABELS[value].label,
+}));

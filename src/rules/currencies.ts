@@ -1,4 +1,5 @@
 import isoTable from 'currency-codes/data';
+import { searchTextOf, searchWordsOf } from './search';
 
 export type Currency = { code: string; name: string; digits: number };
 
@@ -85,4 +86,17 @@ export function prefixOf(currency: string): string {
 export function currenciesMeantBy(sign: string): string[] {
   const upper = sign.toUpperCase();
   return isCurrency(upper) ? [upper] : (TYPED_SIGNS[upper]?.split(' ') ?? []);
+}
+
+const COMMON = 'USD EUR GBP CAD AUD CHF JPY INR SGD AED NZD SEK'.split(' ');
+
+/** Currencies matching a search: an exact code, then the current one, then common ones. */
+export function findCurrencies(search: string, current: string): Currency[] {
+  const words = searchWordsOf(search);
+  const favoured = [search.trim().toUpperCase(), current, ...COMMON];
+  const rank = ({ code }: Currency): number =>
+    favoured.includes(code) ? favoured.indexOf(code) : favoured.length;
+  return CURRENCIES.filter(({ code, name }) =>
+    words.every(word => searchTextOf(code, name).includes(word)),
+  ).sort((first, second) => rank(first) - rank(second));
 }

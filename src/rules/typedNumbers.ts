@@ -177,3 +177,29 @@ export function fieldText(
 ): string {
   return formatNumber(value, marks, rule.currency ? rule.decimals : undefined);
 }
+
+/** The figure as it was read. Text that is empty or cannot be read stays as typed. */
+export function tidyNumber(
+  typed: string,
+  rule: NumberRule,
+  marks: NumberMarks,
+  typedWith = marks,
+): string {
+  const { value } = readNumber(typed, rule, typedWith);
+  return value === undefined || typed === ''
+    ? typed
+    : fieldText(value, rule, marks);
+}
+
+/** The same figure under a new rule, such as another currency's. One that no longer fits stays as typed. */
+export function refigured(
+  typed: string,
+  from: NumberRule,
+  to: NumberRule,
+  marks: NumberMarks,
+): string {
+  const { value } = readNumber(typed, from, marks);
+  return value === undefined || numberProblem(value, to, marks)
+    ? typed
+    : fieldText(value, to, marks);
+}

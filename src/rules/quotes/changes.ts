@@ -1,9 +1,12 @@
+import { STATUS_LABELS } from '../../constants/labels';
+import type { NumberMarks } from '../../types/locale';
 import type {
   Quote,
   QuoteChange,
   QuoteInput,
   QuoteStatus,
 } from '../../types/quotes';
+import { formatMoney } from '../money';
 import { nextStatuses } from './status';
 import { totalsOf } from './totals';
 
@@ -31,4 +34,25 @@ export function statusChangeOf(
     throw new RangeError(`A quote cannot go from ${from} to ${to}`);
   }
   return { kind: 'status', from, to };
+}
+
+/** An entry of the log, in words. */
+export function describeChange(
+  change: QuoteChange,
+  marks: NumberMarks,
+): string {
+  switch (change.kind) {
+    case 'created':
+      return 'Created';
+    case 'expired':
+      return 'Expired';
+    case 'status':
+      return `Status changed from ${STATUS_LABELS[change.from].label} to ${STATUS_LABELS[change.to].label}`;
+    case 'price': {
+      const [from, to] = [change.from, change.to].map(({ cents, currency }) =>
+        formatMoney(cents, currency, marks),
+      );
+      return `Price changed from ${from} to ${to}`;
+    }
+  }
 }

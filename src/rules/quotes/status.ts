@@ -4,6 +4,7 @@ import { daysBetween, formatDay } from '../days';
 import { countOf } from '../text';
 
 export const DEFAULT_VALIDITY_DAYS = 30;
+export const VALIDITY_SHORTCUTS = [14, DEFAULT_VALIDITY_DAYS, 60];
 export const LAPSING_WITHIN_DAYS = 7;
 
 const TRANSITIONS: Record<QuoteStatus, QuoteStatus[]> = {

@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement } from 'react';
+import { deviceMarks } from '../../device/locale';
+import { reportInvalidForm, useCheckedForm } from '../../hooks/forms';
+import type { QuoteFormStart } from '../../hooks/quoteFormStart';
+import { useSaveQuote } from '../../hooks/quotes';
+import { useKeptWhileTyping } from '../../hooks/unfinishedQuotes';
+import { quoteInputOf, quoteSchema } from '../../rules/quotes/form';
+import { isOpen } from '../../rules/quotes/status';
+import type { Quote } from '../../types/quotes';
+import FormScreen from '../ui/FormScreen';
+import SaveOrCancel from '../ui/SaveOrCancel';
+import ClientFields from './ClientFields';
+import LinesGroup from './LinesGroup';
+import LiveTotal from './LiveTotal';
+import TermsFields from './TermsFields';
+
+type Props = {
+  start: QuoteFormStart;
+  /** The quote as it is stored now; none for a new one. */
+  stored?: Quote;
+  onSaved: () => void;
+};
+
+export default function QuoteForm({
+  start,
+  stored,
+  onSaved,
+}: Props): ReactElement {
+  const mustBeCurrent = isOpen(stored?.status ?? 'draft');
+  const schema = useMemo(() => quoteSchema(mustBeCurrent), [mustBeCurrent]);
+  const form = useCheckedForm(schema, start.values);
+  const save = useSaveQuote(start.id, stored);
+  useKeptWhileTyping(form, start);
+
+  const submit = form.handleSubmit(typed => {
+    save.run(quoteInputOf(typed, deviceMarks), () => {
+      form.isSettled.current = true;
+      onSaved();
+    });
+  }, reportInvalidForm);
+
+  return (
+    <FormScreen
+      title={stored ? `Edit ${stored.number}` : 'New quote'}
+      form={form}
+      startsUnsaved={start.isResumed}
+      footer={
+        <>
+          <LiveTotal control={form.control} />
+          <SaveOrCancel onSave={submit} isBusy={save.isBusy} />
+        </>
+      }
+    >
+      <ClientFields form={form} />
+      <LinesGroup form={form} />
+      <TermsFields form={form} />
+    </FormScreen>
+  );
+}

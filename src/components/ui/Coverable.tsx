@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+
+/** While `isCovered` by a sheet, its content is out of reach of keyboards and screen readers. */
+export default function Coverable({
+  isCovered,
+  ...view
+}: ViewProps & { isCovered: boolean }): ReactElement {
+  return (
+    <View
+      {...view}
+      {...Platform.select({ web: { inert: isCovered } })}
+      aria-hidden={isCovered}
+      collapsable={false}
+    />
+  );
+}

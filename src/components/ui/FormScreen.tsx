@@ -1,0 +1,57 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import DiscardGuard, { type DiscardGuardProps } from './DiscardGuard';
+import Footer from './Footer';
+import { pageStyles } from './pageStyles';
+import Screen, { type ScreenFrame } from './Screen';
+
+/** Keeps the error under the focused field in sight too. */
+const ROOM_BELOW_FIELD = 48;
+
+type Props<Values extends FieldValues> = ScreenFrame &
+  DiscardGuardProps<Values> & {
+    footer: ReactNode;
+    scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+    children: ReactNode;
+  };
+
+/** Stays clear of the keyboard, and asks before typed values are lost. */
+export default function FormScreen<Values extends FieldValues>({
+  form,
+  startsUnsaved,
+  footer,
+  scrollRef,
+  children,
+  ...frame
+}: Props<Values>): ReactElement {
+  const [footerHeight, setFooterHeight] = useState(0);
+  const tabBarHeight = useBottomTabBarHeight();
+  return (
+    <Screen {...frame}>
+      <DiscardGuard form={form} startsUnsaved={startsUnsaved} />
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={footerHeight + ROOM_BELOW_FIELD}
+        extraKeyboardSpace={-tabBarHeight}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={pageStyles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView
+        offset={{ opened: tabBarHeight }}
+        onLayout={({ nativeEvent }) =>
+          setFooterHeight(nativeEvent.layout.height)
+        }
+      >
+        <Footer>{footer}</Footer>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { PagedList } from '../../hooks/reads';
+import { theme } from '../../theme';
+import SlowRead from '../skeletons/SlowRead';
+
+type Props<Item> = {
+  list: PagedList<Item>;
+  /** Keep its identity between renders, or every row renders again. */
+  renderItem: (row: { item: Item }) => ReactElement;
+  /** Scrolls away with the rows. */
+  header?: ReactElement;
+  empty: ReactElement;
+};
+
+const NOT_ANCHORED = { disabled: true };
+// A browser takes any scroll for a drag, even the one back to the top while typing.
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+/** Pages in as it scrolls, and recycles its rows. */
+export default function RecordList<Item>({
+  list,
+  renderItem,
+  header,
+  empty,
+}: Props<Item>): ReactElement {
+  const flashList = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    flashList.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [list.identity]);
+
+  if (!list.items) {
+    return <SlowRead />;
+  }
+  return (
+    <FlashList
+      ref={flashList}
+      data={list.items}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ItemSeparatorComponent={Gap}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={NOT_ANCHORED}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={DISMISS_KEYBOARD}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row scrolls clear of the add button.
+  content: {
+    paddingHorizontal: theme.space.lg,
+    paddingTop: theme.space.xs,
+    paddingBottom: 84,
+  },
+  gap: { height: theme.space.md },
+});

@@ -1,0 +1,4 @@
+import type { Buzz } from './haptics';
+
+/** A browser has no haptics. */
+export const buzz: Buzz = () => {};

@@ -1,0 +1,93 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useMemo, useState, type RefObject } from 'react';
+import {
+  set,
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Mode,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { AnyObjectSchema, ValidationError } from 'yup';
+import { readClock } from '../device/clock';
+import { deviceMarks } from '../device/locale';
+import type { FormContext } from '../rules/fieldSchemas';
+import { showToast } from './toasts';
+
+export type CheckedForm<Values extends FieldValues> = UseFormReturn<Values> & {
+  /** Set this once the values are stored, and leaving no longer asks. */
+  isSettled: RefObject<boolean>;
+};
+
+/** Checks only the field that changed, so that a keystroke costs the same in any size of form. */
+function resolverFor<Values extends FieldValues>(
+  schema: AnyObjectSchema,
+): Resolver<Values> {
+  const checkAll = yupResolver(schema, undefined, {
+    mode: 'sync',
+    raw: true,
+  }) as Resolver<Values>;
+  return (values, _, options) => {
+    const context: FormContext = {
+      marks: deviceMarks,
+      today: readClock().today,
+    };
+    const [name, ...others] = options.names ?? [];
+    if (name === undefined || others.length > 0) {
+      return checkAll(values, context, options);
+    }
+    try {
+      // `from` hands the whole form to checks that compare fields.
+      const withinForm = {
+        context,
+        strict: true,
+        from: [{ schema, value: values }],
+      };
+      schema.validateSyncAt(name, values, withinForm);
+      return { values, errors: {} };
+    } catch (error) {
+      const errors = {};
+      set(errors, name, {
+        type: 'invalid',
+        message: (error as ValidationError).message,
+      });
+      return { values: {}, errors };
+    }
+  };
+}
+
+export function useCheckedForm<Values extends FieldValues>(
+  schema: AnyObjectSchema,
+  firstValues: Values,
+  mode: Mode = 'onTouched',
+): CheckedForm<Values> {
+  const resolver = useMemo(() => resolverFor<Values>(schema), [schema]);
+  const [isSettled] = useState({ current: false });
+  const form = useForm<Values>({
+    resolver,
+    mode,
+    defaultValues: firstValues as DefaultValues<Values>,
+  });
+  return Object.assign(form, { isSettled });
+}
+
+function firstProblem(errors: unknown): string | undefined {
+  if (typeof errors !== 'object' || errors === null) {
+    return undefined;
+  }
+  const { message } = errors as { message?: unknown };
+  return typeof message === 'string'
+    ? message
+    : Object.values(errors).map(firstProblem).find(Boolean);
+}
+
+/** For `handleSubmit`: the field may be scrolled out of sight, so a toast names it too. */
+export function reportInvalidForm(errors: FieldErrors): void {
+  showToast({
+    kind: 'failure',
+    title: 'Check the form',
+    description: firstProblem(errors),
+  });
+}

@@ -1,0 +1,194 @@
+import { skipToken } from '@tanstack/react-query';
+import {
+  listClients,
+  listQuotes,
+  tallyQuotes,
+  type QuoteTallies,
+} from '../api/quoteLists';
+import {
+  changeQuoteStatus,
+  deleteQuote,
+  getQuote,
+  saveQuote,
+  type StatusChange,
+} from '../api/quotes';
+import { STATUS_LABELS } from '../constants/labels';
+import { readClock } from '../device/clock';
+import { deviceMarks } from '../device/locale';
+import { daysAfter, formatDay } from '../rules/days';
+import { describeChange, priceChangeOf } from '../rules/quotes/changes';
+import {
+  DEFAULT_VALIDITY_DAYS,
+  needsNewDate,
+  VALIDITY_SHORTCUTS,
+} from '../rules/quotes/status';
+import type {
+  Client,
+  Quote,
+  QuoteFilter,
+  QuoteInput,
+  QuoteStatus,
+  QuoteSummary,
+} from '../types/quotes';
+import type { Day } from '../types/time';
+import { choose, openSheet } from './openSheet';
+import { usePagedList, useRead, type PagedList } from './reads';
+import { useToday } from './today';
+import { useWrite, type Write } from './writes';
+
+const keyOf = ({ id }: { id: string }): ['quotes', 'one', string] => [
+  'quotes',
+  'one',
+  id,
+];
+
+export function useQuoteList(filter: QuoteFilter): PagedList<QuoteSummary> {
+  const today = useToday();
+  return usePagedList(['quotes', 'list', filter, today], page =>
+    listQuotes(filter, today, page),
+  );
+}
+
+export function useQuoteTallies(search: string): QuoteTallies | undefined {
+  const today = useToday();
+  return useRead(
+    ['quotes', 'tallies', search, today],
+    () => tallyQuotes(search, today),
+    { keepPrevious: true },
+  );
+}
+
+export function useQuote(id: string | undefined): Quote | null | undefined {
+  return useRead(
+    ['quotes', 'one', id],
+    id === undefined ? skipToken : () => getQuote(id),
+  );
+}
+
+export function useClients(search: string): Client[] | undefined {
+  return useRead(['quotes', 'clients', search], () => listClients(search), {
+    keepPrevious: true,
+  });
+}
+
+/** The date to store with `status`: the quote's own, or a new one if that has passed. Nothing if the user declines. */
+async function validityFor(
+  status: QuoteStatus,
+  validUntil: Day,
+  title: string,
+): Promise<Day | undefined> {
+  const { today } = readClock();
+  if (!needsNewDate(status, validUntil, today)) {
+    return validUntil;
+  }
+  return openSheet('pick-day', {
+    title,
+    message: `This quote was valid until ${formatDay(validUntil)}. Choose its new last day.`,
+    label: 'Valid until',
+    day: daysAfter(today, DEFAULT_VALIDITY_DAYS),
+    earliest: today,
+    shortcuts: VALIDITY_SHORTCUTS,
+    confirmLabel: `Save as ${STATUS_LABELS[status].label.toLowerCase()}`,
+  });
+}
+
+/** Returns a function that moves a quote to a status, asking for a new date if it needs one. */
+export function useStatusChange(): (
+  quote: Quote,
+  status: QuoteStatus,
+) => Promise<void> {
+  const change = useWrite<StatusChange, Quote>({
+    write: changeQuoteStatus,
+    stale: ['quotes'],
+    cacheAs: keyOf,
+    done: ({ status }) =>
+      `Marked as ${STATUS_LABELS[status].label.toLowerCase()}`,
+  });
+  return async (quote, status) => {
+    const validUntil = await validityFor(
+      status,
+      quote.validUntil,
+      quote.status === 'expired' ? 'Renew quote' : 'New date needed',
+    );
+    if (validUntil) {
+      change.run({ id: quote.id, status, validUntil });
+    }
+  };
+}
+
+type Saving = { input: QuoteInput; reviseAsDraft?: boolean };
+
+/** The client has seen a sent or approved price, so changing it is the user's call. */
+async function confirmedSaving(
+  stored: Quote | undefined,
+  input: QuoteInput,
+): Promise<Saving | undefined> {
+  const change =
+    stored &&
+    ['sent', 'approved'].includes(stored.status) &&
+    priceChangeOf(stored, input);
+  if (!change) {
+    return { input };
+  }
+  const { label } = STATUS_LABELS[stored.status];
+  const answer = await choose({
+    title: `This quote is ${label.toLowerCase()}`,
+    message: `${describeChange(change, deviceMarks)}.`,
+    options: [
+      {
+        value: 'revise',
+        label: 'Revise as draft',
+        hint: 'Send the client the new price.',
+        icon: 'file-edit-outline',
+      },
+      {
+        value: 'keep',
+        label: `Keep as ${label.toLowerCase()}`,
+        hint: 'The client already knows.',
+        icon: 'check',
+      },
+    ],
+  });
+  if (answer !== 'revise') {
+    return answer && { input };
+  }
+  const validUntil = await validityFor(
+    'draft',
+    input.validUntil,
+    'New date needed',
+  );
+  return validUntil
+    ? { input: { ...input, validUntil }, reviseAsDraft: true }
+    : undefined;
+}
+
+export function useSaveQuote(
+  id: string,
+  stored: Quote | undefined,
+): Write<QuoteInput, Quote> {
+  const save = useWrite<Saving, Quote>({
+    write: ({ input, reviseAsDraft }, moment) =>
+      saveQuote(id, input, moment, { reviseAsDraft }),
+    stale: ['quotes', 'unfinishedQuotes'],
+    cacheAs: keyOf,
+    done: 'Quote saved',
+  });
+  return {
+    isBusy: save.isBusy,
+    run: async (input, onDone) => {
+      const saving = await confirmedSaving(stored, input);
+      if (saving) {
+        save.run(saving, onDone);
+      }
+    },
+  };
+}
+
+export function useDeleteQuote(): Write<string, void> {
+  return useWrite({
+    write: deleteQuote,
+    stale: ['quotes', 'unfinishedQuotes'],
+    deletes: true,
+    done: 'Quote deleted',
+  });
+}

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import CountTile from '../../components/Momentum/CountTile';
+import UnfinishedQuoteOffer from '../../components/Quotes/UnfinishedQuoteOffer';
+import Button from '../../components/ui/Button';
+import Columns from '../../components/ui/Columns';
+import IconButton from '../../components/ui/IconButton';
+import ScrollScreen from '../../components/ui/ScrollScreen';
+import { useMomentumCounts } from '../../hooks/momentum';
+import {
+  clearFilter,
+  useProgramFilter,
+  useQuoteFilter,
+} from '../../hooks/viewChoices';
+import { theme } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
+
+export default function Momentum({
+  navigation,
+}: ScreenProps<'Momentum'>): ReactElement {
+  const counts = useMomentumCounts();
+
+  function openForecasts(): void {
+    navigation.navigate('ForecastTab', {
+      screen: 'ForecastHistory',
+      pop: true,
+    });
+  }
+
+  function openPrograms(): void {
+    clearFilter(useProgramFilter);
+    navigation.navigate('ProgramsTab', { screen: 'ProgramList', pop: true });
+  }
+
+  function openApprovedQuotes(): void {
+    useQuoteFilter.setState({ search: '', view: 'approved' });
+    navigation.navigate('QuotesTab', { screen: 'QuoteList', pop: true });
+  }
+
+  return (
+    <ScrollScreen
+      title="Momentum"
+      isDashboard
+      action={
+        <IconButton
+          icon="cog-outline"
+          name="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      <UnfinishedQuoteOffer />
+      <View style={styles.tiles}>
+        <Columns>
+          <CountTile
+            label="Saved forecasts"
+            icon="flag-checkered"
+            count={counts?.forecasts}
+            onPress={openForecasts}
+          />
+          <CountTile
+            label="Completed milestones"
+            icon="check-circle-outline"
+            count={counts?.completedMilestones}
+            onPress={openForecasts}
+          />
+        </Columns>
+        <Columns>
+          <CountTile
+            label="Programs"
+            icon="book-open-variant"
+            count={counts?.programs}
+            onPress={openPrograms}
+          />
+          <CountTile
+            label="Approved quotes"
+            icon="file-check-outline"
+            count={counts?.approvedQuotes}
+            onPress={openApprovedQuotes}
+          />
+        </Columns>
+      </View>
+      <Columns minWidth={136}>
+        <Button
+          label="Recent forecasts"
+          look="outline"
+          onPress={openForecasts}
+        />
+        <Button
+          label="New forecast"
+          onPress={() =>
+            navigation.navigate('ForecastTab', {
+              screen: 'Forecaster',
+              initial: false,
+            })
+          }
+        />
+      </Columns>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({ tiles: { gap: theme.space.md } });

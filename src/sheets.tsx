@@ -1,0 +1,44 @@
+import type { ComponentProps, ElementType } from 'react';
+import {
+  registerSheet,
+  type SheetDefinition,
+  type Sheets,
+} from 'react-native-actions-sheet';
+import FitTotalSheet from './components/Quotes/FitTotalSheet';
+import ProgramPickerSheet from './components/Quotes/ProgramPickerSheet';
+import ChoiceSheet from './components/ui/ChoiceSheet';
+import ConfirmSheet from './components/ui/ConfirmSheet';
+import CurrencySheet from './components/ui/CurrencySheet';
+import DaySheet from './components/ui/DaySheet';
+import type { Program } from './types/programs';
+import type { Day } from './types/time';
+
+/** A sheet takes its component's `payload` prop, and closes with an answer. */
+type Asks<Sheet extends ElementType, Answer = never> = SheetDefinition<{
+  payload: ComponentProps<Sheet>['payload'];
+  returnValue: Answer;
+}>;
+
+declare module 'react-native-actions-sheet' {
+  interface Sheets {
+    confirm: Asks<typeof ConfirmSheet, true>;
+    choose: Asks<typeof ChoiceSheet, string>;
+    'pick-day': Asks<typeof DaySheet, Day>;
+    'pick-currency': Asks<typeof CurrencySheet, string>;
+    'pick-program': Asks<typeof ProgramPickerSheet, Program>;
+    'fit-total': Asks<typeof FitTotalSheet, { discountPct: number }>;
+  }
+}
+
+const SHEETS: Record<keyof Sheets, ElementType> = {
+  confirm: ConfirmSheet,
+  choose: ChoiceSheet,
+  'pick-day': DaySheet,
+  'pick-currency': CurrencySheet,
+  'pick-program': ProgramPickerSheet,
+  'fit-total': FitTotalSheet,
+};
+
+for (const [id, sheet] of Object.entries(SHEETS)) {
+  registerSheet(id, sheet);
+}
