@@ -27,6 +27,10 @@ module.exports = {
       transformIgnorePatterns,
     },
     {
+      displayName: 'crash',
+      testMatch: ['<rootDir>/__tests__/crash/**/*.test.js'],
+    },
+    {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',

@@ -1,5 +1,6 @@
-import { connect, inTurn, select } from './database/connection';
+import { connect, write } from './database/connection';
 import { migrate } from './database/migrate';
+import { eraseRemnants } from './database/remnants';
 import type { OpenDriver, Statement } from './database/sqlDriver';
 
 export type Opening = 'open' | 'in-use' | 'newer' | 'unreadable';
@@ -35,10 +36,7 @@ export async function openWorkspace(openDriver: OpenDriver): Promise<Opening> {
   }
 }
 
-export function deleteAllData(): Promise<void> {
-  return inTurn(async commit => {
-    await commit(EMPTYING_USER_TABLES);
-    // The data is gone by now, so failing to shrink the file is not a failed delete.
-    await select('VACUUM').catch(() => {});
-  });
+export async function deleteAllData(): Promise<void> {
+  await write(...EMPTYING_USER_TABLES);
+  await eraseRemnants();
 }

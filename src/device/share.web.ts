@@ -1,7 +1,5 @@
 import type { SharedFile, SharedText } from '../types/handoffs';
-
-/** Long enough for the browser to have read the file. */
-const DOWNLOAD_MILLISECONDS = 30_000;
+import { download } from './download.web';
 
 export const canShareText: boolean = 'share' in navigator;
 
@@ -21,11 +19,5 @@ export async function offerFile({
   mimeType,
   content,
 }: SharedFile): Promise<void> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(
-    new Blob([content as BlobPart], { type: mimeType }),
-  );
-  link.download = name;
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_MILLISECONDS);
+  download(name, new Blob([content as BlobPart], { type: mimeType }));
 }

@@ -19,13 +19,19 @@ const FORECAST_COLUMNS = `
   calculatedOn TEXT NOT NULL CHECK (calculatedOn ${DAY}),
   createdAt TEXT NOT NULL`;
 
+function notingDeletes(table: string, when = 'TRUE'): string {
+  return `CREATE TRIGGER ${table}Deleted AFTER DELETE ON ${table} WHEN ${when}
+    BEGIN UPDATE meta SET hasRemnants = 1 WHERE NOT hasRemnants; END`;
+}
+
 export const initialSchema: string[] = [
   `CREATE TABLE meta (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     seeded INTEGER NOT NULL CHECK (seeded IN (0, 1)),
-    schemaVersion INTEGER NOT NULL
+    schemaVersion INTEGER NOT NULL,
+    hasRemnants INTEGER NOT NULL CHECK (hasRemnants IN (0, 1))
   ) STRICT`,
-  'INSERT INTO meta VALUES (1, 0, 0)',
+  'INSERT INTO meta VALUES (1, 0, 0, 0)',
 
   'CREATE TABLE remembered (id TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT',
 
@@ -132,4 +138,13 @@ export const initialSchema: string[] = [
     message TEXT NOT NULL
   ) STRICT`,
   'CREATE INDEX inquiriesInOrder ON inquiries (isFollowedUp, createdAt DESC)',
+
+  ...['programs', 'quotes', 'forecasts', 'forecastLog', 'inquiries'].map(
+    table => notingDeletes(table),
+  ),
+  // A form that was saved, rather than discarded, lives on as its quote.
+  notingDeletes(
+    'unfinishedQuotes',
+    'NOT EXISTS (SELECT 1 FROM quotes WHERE id = old.id AND updatedAt >= old.updatedAt)',
+  ),
 ];
