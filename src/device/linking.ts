@@ -1,6 +1,8 @@
 import { Linking, Platform } from 'react-native';
 import type { MapScheme } from '../types/handoffs';
 
+export const knowsIfLinksOpen: boolean = true;
+
 export function mapScheme(): MapScheme {
   return Platform.OS === 'ios' ? 'maps' : 'geo';
 }

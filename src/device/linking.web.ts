@@ -1,5 +1,7 @@
 import type { MapScheme } from '../types/handoffs';
 
+export const knowsIfLinksOpen: boolean = false;
+
 export function mapScheme(): MapScheme {
   return /iPhone|iPad|Macintosh/.test(navigator.userAgent) ? 'maps' : 'geo';
 }
