@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { dependencies } from '../../package.json';
 import { hermesProgram } from '../support/hermes';
 import {
   reactNativeCli,
@@ -14,7 +15,9 @@ const BYTECODE_MAGIC = 'c61fbc03c103191f';
 
 const BROWSER_ONLY =
   /^web\/|^(?!node_modules).*\.web\.|node_modules\/(@sqlite\.org|comlink|react-native-web|react-dom|sirv)\//;
-const PDF_LIBRARY = /node_modules\/@cantoo\//;
+const PDF_LIBRARIES = Object.keys(dependencies).filter(name =>
+  /pdf|fontkit/.test(name),
+);
 
 const output = scratchFolder();
 const fileFor = (system, extension) =>
@@ -72,6 +75,13 @@ describe.each(SYSTEMS)('the %s release bundle', system => {
     }
 
     expect(reached).toContain('App.tsx');
-    expect([...reached].filter(name => PDF_LIBRARY.test(name))).toEqual([]);
+    expect(PDF_LIBRARIES).not.toEqual([]);
+    expect(
+      [...reached].filter(name =>
+        PDF_LIBRARIES.some(library =>
+          name.includes(`node_modules/${library}/`),
+        ),
+      ),
+    ).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { create as openFont } from '@cantoo/fontkit';
+import fontkit from '@pdf-lib/fontkit';
 import xcode from 'xcode';
 import app from '../../app.json';
 import lockfile from '../../package-lock.json';
@@ -184,7 +184,9 @@ describe('the iOS project', () => {
 
   // Android finds a font by its file name, and iOS by the name inside it.
   test.each(Object.values(theme.fonts))('finds %s by its name', family => {
-    const font = openFont(readFileSync(path.join(fontFolder, `${family}.ttf`)));
+    const font = fontkit.create(
+      readFileSync(path.join(fontFolder, `${family}.ttf`)),
+    );
 
     expect(font.postscriptName).toBe(family);
   });
