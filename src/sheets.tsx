@@ -6,6 +6,7 @@ import {
 } from 'react-native-actions-sheet';
 import FitTotalSheet from './components/Quotes/FitTotalSheet';
 import ProgramPickerSheet from './components/Quotes/ProgramPickerSheet';
+import SendQuoteSheet from './components/Quotes/SendQuoteSheet';
 import ChoiceSheet from './components/ui/ChoiceSheet';
 import ConfirmSheet from './components/ui/ConfirmSheet';
 import CurrencySheet from './components/ui/CurrencySheet';
@@ -26,6 +27,7 @@ declare module 'react-native-actions-sheet' {
     'pick-day': Asks<typeof DaySheet, Day>;
     'pick-currency': Asks<typeof CurrencySheet, string>;
     'pick-program': Asks<typeof ProgramPickerSheet, Program>;
+    'send-quote': Asks<typeof SendQuoteSheet, 'sent'>;
     'fit-total': Asks<typeof FitTotalSheet, { discountPct: number }>;
   }
 }
@@ -36,6 +38,7 @@ const SHEETS: Record<keyof Sheets, ElementType> = {
   'pick-day': DaySheet,
   'pick-currency': CurrencySheet,
   'pick-program': ProgramPickerSheet,
+  'send-quote': SendQuoteSheet,
   'fit-total': FitTotalSheet,
 };
 

@@ -1,17 +1,14 @@
 import { toByteArray } from 'base64-js';
-import archivo from '../assets/fonts/Archivo-SemiBold.ttf?inline';
-import latoBold from '../assets/fonts/Lato-Bold.ttf?inline';
-import lato from '../assets/fonts/Lato-Regular.ttf?inline';
-import type { PdfFace } from '../types/fonts';
+import type { FontReader } from '../types/fonts';
 
-const DATA_URLS: Record<PdfFace, string> = {
-  nameStrong: archivo,
-  content: lato,
-  contentStrong: latoBold,
+// A page may request nothing but its own code, so each font is a module.
+const DATA_URLS = {
+  nameStrong: () => import('../assets/fonts/Archivo-SemiBold.ttf?inline'),
+  content: () => import('../assets/fonts/Lato-Regular.ttf?inline'),
+  contentStrong: () => import('../assets/fonts/Lato-Bold.ttf?inline'),
 };
 
-/** The fonts are part of this module, so import it on first use. */
-export async function readFont(face: PdfFace): Promise<Uint8Array> {
-  const url = DATA_URLS[face];
+export const readFont: FontReader = async face => {
+  const { default: url } = await DATA_URLS[face]();
   return toByteArray(url.slice(url.indexOf(',') + 1));
-}
+};

@@ -70,7 +70,7 @@ function contentOf(block: Block): ReactElement {
 const PreviewBlock = memo(({ block }: { block: Block }) => contentOf(block));
 
 /** Everything that the PDF and the text say, set for a phone's width. */
-export default function DocumentPreview({
+function DocumentPreview({
   document: { letterhead, title, blocks },
 }: {
   document: OutgoingDocument;
@@ -91,6 +91,8 @@ export default function DocumentPreview({
     </View>
   );
 }
+
+export default memo(DocumentPreview);
 
 const styles = StyleSheet.create({
   paper: {

@@ -55,3 +55,8 @@ export function letterheadOf({
     lines: [office.addressText, `${contact.phone} · ${contact.email}`],
   };
 }
+
+/** "Quote Q-2027-0003 from Example Coaching Partners" */
+export function subjectOf({ title, letterhead }: OutgoingDocument): string {
+  return `${title} from ${letterhead.name}`;
+}

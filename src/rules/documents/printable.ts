@@ -26,6 +26,9 @@ const INVISIBLE =
 const OTHER_SPACES = /[\t\u1680\u205F\u3000]/g;
 const UNBREAKING_HYPHEN = /\u2011/g;
 
+const RUNS_NAMED = 6;
+const CHARACTERS_NAMED = 12;
+
 /** The text as a PDF sets it. Nothing that a reader could see is dropped. */
 export function forPrint(text: string): string {
   return text
@@ -37,4 +40,21 @@ export function forPrint(text: string): string {
 /** Each run of characters that the PDF's fonts lack, once, in reading order. */
 export function unprintableIn(document: OutgoingDocument): string[] {
   return [...new Set(forPrint(plainTextOf(document)).match(UNPRINTABLE_RUN))];
+}
+
+/** Names the first few runs, or gives nothing if all can be printed. */
+export function unprintableWarning(
+  document: OutgoingDocument,
+): string | undefined {
+  const runs = unprintableIn(document);
+  if (runs.length === 0) {
+    return undefined;
+  }
+  const named = runs.slice(0, RUNS_NAMED).map(run => {
+    const start = [...run].slice(0, CHARACTERS_NAMED).join('');
+    return `“${start}${start === run ? '' : '…'}”`;
+  });
+  const more =
+    runs.length > RUNS_NAMED ? ` and ${runs.length - RUNS_NAMED} more` : '';
+  return `A PDF cannot show ${named.join(', ')}${more}. Send the text version, which can, or edit them out.`;
 }

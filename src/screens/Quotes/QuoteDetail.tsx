@@ -12,7 +12,7 @@ import ScrollScreen from '../../components/ui/ScrollScreen';
 import Typography from '../../components/ui/Typography';
 import { STATUS_LABELS } from '../../constants/labels';
 import { deviceMarks } from '../../device/locale';
-import { choose, confirm } from '../../hooks/openSheet';
+import { choose, confirm, openSheet } from '../../hooks/openSheet';
 import { useDeleteQuote, useQuote, useStatusChange } from '../../hooks/quotes';
 import { formatMoney } from '../../rules/money';
 import { nextStatuses, wasEverSent } from '../../rules/quotes/status';
@@ -52,6 +52,12 @@ export default function QuoteDetail({
     }
   };
 
+  const send = async (): Promise<void> => {
+    if ((await openSheet('send-quote', { quote })) === 'sent') {
+      await changeStatus(quote, 'sent');
+    }
+  };
+
   const askToDelete = async (): Promise<void> => {
     const reuse = wasEverSent(quote)
       ? ' It has been sent. If it has the year’s highest number, the next new quote will get that number again.'
@@ -88,6 +94,12 @@ export default function QuoteDetail({
               onPress={() => changeStatus(quote, 'draft')}
             />
           )}
+          <Button
+            label="Send"
+            icon="send"
+            look={quote.status === 'expired' ? 'outline' : 'primary'}
+            onPress={send}
+          />
         </Columns>
       }
     >
