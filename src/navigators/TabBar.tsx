@@ -49,7 +49,6 @@ export default function TabBar({
             <Tappable
               key={key}
               role="tab"
-              aria-label={label}
               aria-selected={isActive}
               onPress={open}
               style={styles.tab}
