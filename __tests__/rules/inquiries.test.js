@@ -1,7 +1,7 @@
 import {
   BLANK_INQUIRY,
   inquirySchema,
-  readInquiry,
+  inquiryInputOf,
 } from '../../src/rules/inquiries';
 import { anInquiryInput, MONDAY, US_MARKS } from '../support/records';
 
@@ -32,7 +32,7 @@ test.each([
   ['Ann Lee <ann@example.com>', 'ann@example.com'],
 ])('the address "%s" is accepted', async (email, stored) => {
   expect(await problemsOf(anInquiryInput({ email }))).toEqual([]);
-  expect(readInquiry(anInquiryInput({ email })).email).toBe(stored);
+  expect(inquiryInputOf(anInquiryInput({ email })).email).toBe(stored);
 });
 
 test.each([
@@ -52,7 +52,7 @@ test.each([
 
 test('stray spaces go, and an empty phone is stored as none', () => {
   expect(
-    readInquiry(
+    inquiryInputOf(
       anInquiryInput({ name: ' Ann  Lee ', phone: ' ', message: 'A\r\nB\n' }),
     ),
   ).toEqual(anInquiryInput({ phone: null, message: 'A\nB' }));

@@ -21,3 +21,5 @@ export const CATEGORY_OPTIONS = PROGRAM_CATEGORIES.map(value => ({
   value,
   label: CATEGORY_LABELS[value].label,
 }));
+
+export const NOT_SENT = 'Saved on this device — not sent';

@@ -8,12 +8,7 @@ export function mapScheme(): MapScheme {
 
 /** A page cannot tell whether an app took the link, only that a tab was refused. */
 export async function openLink(url: string): Promise<boolean> {
-  if (url.startsWith(`${mapScheme()}:`)) {
-    // The page stays put, and a computer with no maps app gets no blank tab.
-    window.location.assign(url);
-    return true;
-  }
-  // Mail and calls may be handled by a web site, which must not replace this page.
+  // In this tab, a webmail handler would replace the app and a prompt would block it.
   const tab = window.open(url);
   if (tab) {
     tab.opener = null;

@@ -1,6 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import ErrorBoundary from '../components/ui/ErrorBoundary';
+import Company from '../screens/Company/Company';
+import Inquiries from '../screens/Company/Inquiries';
+import InquiryDetail from '../screens/Company/InquiryDetail';
+import InquiryForm from '../screens/Company/InquiryForm';
 import ProgramDetail from '../screens/Programs/ProgramDetail';
 import ProgramEdit from '../screens/Programs/ProgramEdit';
 import ProgramList from '../screens/Programs/ProgramList';
@@ -73,7 +77,10 @@ export function ForecastStack(): ReactElement {
 export function CompanyStack(): ReactElement {
   return (
     <TabStack>
-      <Stack.Screen name="Company" component={Momentum as never} />
+      <Stack.Screen name="Company" component={Company} />
+      <Stack.Screen name="Inquiries" component={Inquiries} />
+      <Stack.Screen name="InquiryDetail" component={InquiryDetail} />
+      <Stack.Screen name="InquiryForm" component={InquiryForm} />
     </TabStack>
   );
 }

@@ -1,7 +1,6 @@
 import { object, type InferType } from 'yup';
 import { LIMITS } from '../constants/limits';
 import type { InquiryInput } from '../types/inquiries';
-import type { Client } from '../types/quotes';
 import { cleanEmail } from './emailAddresses';
 import {
   checkedField,
@@ -43,7 +42,7 @@ export const BLANK_INQUIRY: TypedInquiry = {
   message: '',
 };
 
-export function readInquiry(typed: TypedInquiry): InquiryInput {
+export function inquiryInputOf(typed: TypedInquiry): InquiryInput {
   return {
     name: cleanLine(typed.name),
     company: cleanLine(typed.company),
@@ -51,14 +50,5 @@ export function readInquiry(typed: TypedInquiry): InquiryInput {
     phone: cleanLine(typed.phone) || null,
     topic: cleanLine(typed.topic),
     message: cleanParagraphs(typed.message),
-  };
-}
-
-export function clientOfInquiry(inquiry: InquiryInput): Client {
-  return {
-    clientName: inquiry.name,
-    clientCompany: inquiry.company,
-    clientEmail: inquiry.email,
-    clientPhone: inquiry.phone,
   };
 }

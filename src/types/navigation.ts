@@ -26,6 +26,9 @@ export type Routes = {
   Forecaster: undefined;
 
   Company: undefined;
+  InquiryForm: undefined;
+  Inquiries: undefined;
+  InquiryDetail: { inquiryId: string };
 };
 
 export type TabName =

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import ClientContactActions from '../../components/Quotes/ClientContactActions';
 import QuoteLog from '../../components/Quotes/QuoteLog';
 import QuotePricing from '../../components/Quotes/QuotePricing';
 import QuoteStanding from '../../components/Quotes/QuoteStanding';
@@ -115,12 +116,7 @@ export default function QuoteDetail({
           <Fact label="Name" value={quote.clientName} />
         )}
         <Fact label="Company" value={quote.clientCompany} />
-        {quote.clientEmail !== null && (
-          <Fact label="E-mail" value={quote.clientEmail} />
-        )}
-        {quote.clientPhone !== null && (
-          <Fact label="Phone" value={quote.clientPhone} />
-        )}
+        <ClientContactActions quote={quote} />
       </Group>
       <QuotePricing quote={quote} />
       {quote.notes !== '' && (
