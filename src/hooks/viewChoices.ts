@@ -1,4 +1,5 @@
 import { create, type StoreApi } from 'zustand';
+import type { ForecastFilter } from '../types/forecasts';
 import type { ChartPeriod, ChartView } from '../types/momentum';
 import type { ProgramFilter } from '../types/programs';
 import type { QuoteFilter } from '../types/quotes';
@@ -13,6 +14,11 @@ export const useProgramFilter = create<ProgramFilter>(() => ({
   category: 'all',
 }));
 
+export const useForecastFilter = create<ForecastFilter>(() => ({
+  search: '',
+  view: 'all',
+}));
+
 export const useChartChoice = create<{ view: ChartView; period: ChartPeriod }>(
   () => ({ view: 'goals', period: 30 }),
 );
@@ -25,4 +31,5 @@ export function clearFilter<Filter>(store: StoreApi<Filter>): void {
 export function clearListFilters(): void {
   clearFilter(useQuoteFilter);
   clearFilter(useProgramFilter);
+  clearFilter(useForecastFilter);
 }

@@ -5,6 +5,10 @@ import Company from '../screens/Company/Company';
 import Inquiries from '../screens/Company/Inquiries';
 import InquiryDetail from '../screens/Company/InquiryDetail';
 import InquiryForm from '../screens/Company/InquiryForm';
+import CheckIn from '../screens/Forecast/CheckIn';
+import ForecastDetail from '../screens/Forecast/ForecastDetail';
+import Forecaster from '../screens/Forecast/Forecaster';
+import ForecastHistory from '../screens/Forecast/ForecastHistory';
 import ProgramDetail from '../screens/Programs/ProgramDetail';
 import ProgramEdit from '../screens/Programs/ProgramEdit';
 import ProgramList from '../screens/Programs/ProgramList';
@@ -69,7 +73,10 @@ export function QuotesStack(): ReactElement {
 export function ForecastStack(): ReactElement {
   return (
     <TabStack>
-      <Stack.Screen name="ForecastHistory" component={Momentum as never} />
+      <Stack.Screen name="ForecastHistory" component={ForecastHistory} />
+      <Stack.Screen name="Forecaster" component={Forecaster} />
+      <Stack.Screen name="ForecastDetail" component={ForecastDetail} />
+      <Stack.Screen name="CheckIn" component={CheckIn} />
     </TabStack>
   );
 }

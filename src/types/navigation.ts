@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ForecastInput } from './forecasts';
 
 /** Where a quote form's first values come from. With none, it starts empty. */
 export type QuoteSource = {
@@ -24,6 +25,9 @@ export type Routes = {
 
   ForecastHistory: undefined;
   Forecaster: undefined;
+  ForecastDetail: { goalId: string };
+  /** `change` is a suggestion to start from. */
+  CheckIn: { goalId: string; change?: Partial<ForecastInput> };
 
   Company: undefined;
   InquiryForm: undefined;

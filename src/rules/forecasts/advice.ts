@@ -16,25 +16,24 @@ import {
 } from './levers';
 import { formatDays, formatLanding, formatUnits, toneOf } from './wording';
 
+type Wording = { action: string; detail: string };
+
 /** A lever in words. Without a `change`, it cannot land the goal on time. */
-export type Suggestion = {
-  action: string;
-  detail: string;
+export type Suggestion = Wording & {
+  input: Lever['input'];
   change?: Partial<ForecastInput>;
 };
 
-function suggestionOf(
+function wordingOf(
   calculation: Calculation,
   lever: Lever,
   marks: NumberMarks,
-): Suggestion {
+): Wording {
   const number = (value: number) => formatNumber(value, marks);
-  const change = { [lever.input]: lever.value };
   if (lever.input === 'targetDate') {
     return {
       action: `Move the target to ${formatDay(lever.value)}`,
       detail: `${formatDays(calculation.varianceDays)} later`,
-      change,
     };
   }
   const { input, value } = lever;
@@ -54,7 +53,6 @@ function suggestionOf(
     return {
       action: `Cut ${formatUnits(gap, marks)} of work`,
       detail: `Leaves ${number(value)} of ${number(calculation[input])}`,
-      change,
     };
   }
   return {
@@ -63,18 +61,23 @@ function suggestionOf(
         ? `Focus ${number(value)} hours a week`
         : `Raise weekly velocity to ${number(value)}`,
     detail: `Up ${formatNumber(gap, marks)} from ${number(calculation[input])}`,
-    change,
   };
 }
 
-/** For a late goal. */
+/** For a late goal. Levers that cannot do it come last. */
 export function suggestionsOf(
   calculation: Calculation,
   marks: NumberMarks,
 ): Suggestion[] {
-  return leversOf(calculation).map(lever =>
-    suggestionOf(calculation, lever, marks),
-  );
+  const levers = leversOf(calculation);
+  return [
+    ...levers.filter(({ value }) => value !== null),
+    ...levers.filter(({ value }) => value === null),
+  ].map(lever => ({
+    ...wordingOf(calculation, lever, marks),
+    input: lever.input,
+    change: lever.value === null ? undefined : { [lever.input]: lever.value },
+  }));
 }
 
 /** For a goal that is on time. */

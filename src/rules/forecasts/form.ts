@@ -1,5 +1,6 @@
 import { object, type ObjectSchema } from 'yup';
 import type {
+  Calculation,
   ForecastInput,
   GoalInput,
   TypedGoal,
@@ -18,7 +19,7 @@ import { fieldText, readNumber } from '../typedNumbers';
 import { calculateForecast, FOCUS_HOURS } from './formula';
 import { FORECAST_RULES, type NumberInput } from './inputs';
 
-export const UNTITLED_GOAL = 'Untitled goal';
+const UNTITLED_GOAL = 'Untitled goal';
 
 /** Focus, efficiency and buffer start where they change nothing. */
 export const BLANK_GOAL: TypedGoal = {
@@ -49,6 +50,39 @@ export function typedGoalOf(goal: GoalInput, marks: NumberMarks): TypedGoal {
     title: goal.title,
     targetDate: goal.targetDate,
   };
+}
+
+/** A check-in starts from the last figures. A target that has passed is left to be chosen. */
+export function checkInValuesOf(
+  goal: GoalInput,
+  { marks, today }: FormContext,
+): TypedGoal {
+  return typedGoalOf(
+    goal.targetDate < today ? { ...goal, targetDate: '' } : goal,
+    marks,
+  );
+}
+
+export const MINUS = '−';
+
+/** For a keypad with no minus key. Zero has no sign to switch, so it becomes the start of a negative figure. */
+export function withSignSwitched(typed: string): string {
+  const [, sign = '', digits = ''] = /^\s*([+−-]?)\s*(.*)$/.exec(typed) ?? [];
+  if (sign !== '' && sign !== '+') {
+    return digits;
+  }
+  return digits === '0' ? MINUS : MINUS + digits;
+}
+
+/** The title is no input to the formula. */
+export function hasSameInputs(
+  one: ForecastInput,
+  other: ForecastInput,
+): boolean {
+  return (
+    one.targetDate === other.targetDate &&
+    NUMBER_INPUTS.every(name => one[name] === other[name])
+  );
 }
 
 /** Why the completed milestones do not fit the total, once both can be read. */
@@ -91,6 +125,14 @@ export function readGoal(
     title: cleanLine(typed.title) || UNTITLED_GOAL,
     targetDate: typed.targetDate,
   };
+}
+
+export function calculateTyped(
+  typed: TypedGoal,
+  context: FormContext,
+): (GoalInput & Calculation) | null {
+  const goal = readGoal(typed, context);
+  return goal && calculateForecast(goal, context.today);
 }
 
 function horizonProblem(

@@ -11,13 +11,13 @@ import {
 } from './formula';
 import { FORECAST_RULES } from './inputs';
 
-export const LEVER_STEPS = {
+const LEVER_STEPS = {
   weeklyVelocity: 0.01,
   focusHours: 0.5,
   remainingUnits: 0.01,
 } as const;
 
-export type NumberLever = keyof typeof LEVER_STEPS;
+type NumberLever = keyof typeof LEVER_STEPS;
 
 /** The value that lands on time with nothing else changed. Null if none does. */
 export type Lever =

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Forecast, Goal } from '../../types/forecasts';
+import type { Calculation, Forecast, Goal } from '../../types/forecasts';
 import type { NumberMarks } from '../../types/locale';
 import type { Chart, ChartSeries } from '../charts/model';
 import { daysAfter, daysBetween, formatDay } from '../days';
@@ -29,7 +29,7 @@ function dailyForecastsOf(goal: Goal): Forecast[] {
 }
 
 /** "Slipped 6 days" */
-export function slipOf(previous: Forecast, next: Forecast): string {
+export function slipOf(previous: Calculation, next: Calculation): string {
   const days = daysBetween(previous.forecastDate, next.forecastDate);
   return days === 0
     ? 'Forecast date held'

@@ -9,6 +9,7 @@ import ScrollScreen from '../../components/ui/ScrollScreen';
 import { useMomentumCounts } from '../../hooks/momentum';
 import {
   clearFilter,
+  useForecastFilter,
   useProgramFilter,
   useQuoteFilter,
 } from '../../hooks/viewChoices';
@@ -21,6 +22,7 @@ export default function Momentum({
   const counts = useMomentumCounts();
 
   function openForecasts(): void {
+    clearFilter(useForecastFilter);
     navigation.navigate('ForecastTab', {
       screen: 'ForecastHistory',
       pop: true,

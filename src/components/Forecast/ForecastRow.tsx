@@ -1,0 +1,110 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useToday } from '../../hooks/today';
+import { formatDay } from '../../rules/days';
+import { isFinished, needsCheckIn } from '../../rules/forecasts/checkIns';
+import {
+  formatMilestones,
+  standingOf,
+  toneOf,
+} from '../../rules/forecasts/wording';
+import { theme } from '../../theme';
+import type { Forecast } from '../../types/forecasts';
+import Badge from '../ui/Badge';
+import Icon from '../ui/Icon';
+import IconButton from '../ui/IconButton';
+import IconText from '../ui/IconText';
+import Inline from '../ui/Inline';
+import RecordRow from '../ui/RecordRow';
+import Typography from '../ui/Typography';
+
+type Props = {
+  forecast: Forecast;
+  onOpen: (goalId: string) => void;
+  onDelete: (forecast: Forecast) => void;
+};
+
+function deleteSign(): ReactElement {
+  return (
+    <View style={styles.sign}>
+      <Icon name="trash-can-outline" size={24} color={theme.colors.onAccent} />
+    </View>
+  );
+}
+
+/** A swipe asks to delete and springs back, so that a recycled row is never left open. */
+function ForecastRow({ forecast, onOpen, onDelete }: Props): ReactElement {
+  const swipeable = useRef<SwipeableMethods>(null);
+  // A browser sends a click at the end of a drag.
+  const isSwiped = useRef(false);
+  const today = useToday();
+  return (
+    <ReanimatedSwipeable
+      ref={swipeable}
+      renderRightActions={deleteSign}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => {
+        isSwiped.current = true;
+      }}
+      onSwipeableOpen={() => {
+        swipeable.current?.close();
+        onDelete(forecast);
+      }}
+      onSwipeableClose={() => {
+        isSwiped.current = false;
+      }}
+      containerStyle={styles.row}
+    >
+      <RecordRow
+        onPress={() => isSwiped.current || onOpen(forecast.goalId)}
+        action={
+          <IconButton
+            icon="trash-can-outline"
+            name={`Delete ${forecast.title}`}
+            onPress={() => onDelete(forecast)}
+          />
+        }
+      >
+        <Typography variant="rowTitle" numberOfLines={2}>
+          {forecast.title}
+        </Typography>
+        <Typography variant="meta">
+          {formatMilestones(forecast) +
+            (isFinished(forecast) ? ' · No work left' : '')}
+        </Typography>
+        <Inline>
+          <Badge label={standingOf(forecast)} tone={toneOf(forecast)} />
+          <IconText
+            icon="flag-checkered"
+            text={`Lands ${formatDay(forecast.forecastDate)}`}
+          />
+        </Inline>
+        {needsCheckIn(forecast, today) && (
+          <IconText
+            icon="clock-alert-outline"
+            tone="caution"
+            text="Needs a check-in"
+          />
+        )}
+      </RecordRow>
+    </ReanimatedSwipeable>
+  );
+}
+
+export default memo(ForecastRow);
+
+const styles = StyleSheet.create({
+  row: { borderRadius: theme.radius.row },
+  sign: {
+    width: 80,
+    // Clear of the row's rounded corners, through which it would show at rest.
+    margin: theme.space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radius.row,
+    backgroundColor: theme.colors.destructive,
+  },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import {
+  isBorderline,
+  isLate,
+  notesOf,
+  toneOf,
+  verdictOf,
+} from '../../rules/forecasts/wording';
+import type { Calculation } from '../../types/forecasts';
+import Badge from '../ui/Badge';
+import Card from '../ui/Card';
+import Divider from '../ui/Divider';
+import Inline from '../ui/Inline';
+import Typography from '../ui/Typography';
+import Figures from './Figures';
+import Timeline from './Timeline';
+import WorkedSteps from './WorkedSteps';
+
+export default function ResultCard({
+  calculation,
+}: {
+  calculation: Calculation;
+}): ReactElement {
+  const tone = toneOf(calculation);
+  return (
+    <Card
+      title="Result"
+      aside={
+        <Inline>
+          {isBorderline(calculation) && (
+            <Badge label="Borderline" tone="caution" />
+          )}
+          <Badge label={isLate(calculation) ? 'Late' : 'On time'} tone={tone} />
+        </Inline>
+      }
+    >
+      <Typography variant="title" tone={tone}>
+        {verdictOf(calculation)}
+      </Typography>
+      <Figures calculation={calculation} />
+      {notesOf(calculation).map(note => (
+        <Typography key={note} variant="secondary">
+          {note}
+        </Typography>
+      ))}
+      <Divider />
+      <Timeline calculation={calculation} />
+      <Divider />
+      <WorkedSteps calculation={calculation} />
+    </Card>
+  );
+}

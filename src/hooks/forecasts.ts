@@ -1,0 +1,131 @@
+import { useCallback, useRef } from 'react';
+import {
+  listForecasts,
+  tallyForecasts,
+  type ForecastTallies,
+} from '../api/forecastLists';
+import {
+  checkIn,
+  deleteForecast,
+  getForecast,
+  saveForecast,
+  undoCheckIn,
+  type CheckInKey,
+} from '../api/forecasts';
+import { formatDay } from '../rules/days';
+import type {
+  Forecast,
+  ForecastFilter,
+  Goal,
+  GoalInput,
+} from '../types/forecasts';
+import type { Day } from '../types/time';
+import { confirm } from './openSheet';
+import { usePagedList, useRead, type PagedList } from './reads';
+import { useToday } from './today';
+import { useWrite, type Write } from './writes';
+
+function goalKey(goalId: string): ['forecasts', 'one', string] {
+  return ['forecasts', 'one', goalId];
+}
+
+export function useForecastList(filter: ForecastFilter): PagedList<Forecast> {
+  const today = useToday();
+  return usePagedList(['forecasts', 'list', filter, today], page =>
+    listForecasts(filter, today, page),
+  );
+}
+
+export function useForecastTallies(
+  search: string,
+): ForecastTallies | undefined {
+  const today = useToday();
+  return useRead(
+    ['forecasts', 'tallies', search, today],
+    () => tallyForecasts(search, today),
+    { keepPrevious: true },
+  );
+}
+
+export function useGoal(goalId: string): Goal | null | undefined {
+  return useRead(goalKey(goalId), () => getForecast(goalId));
+}
+
+/** `shownOn` is the day of the result on screen, which saving brings up to date. */
+export function useSaveForecast(
+  id: string,
+  shownOn: Day | undefined,
+): Write<GoalInput, Goal> {
+  return useWrite({
+    write: (input, moment) => saveForecast(id, input, moment),
+    stale: ['forecasts'],
+    cacheAs: () => goalKey(id),
+    done: ({ calculatedOn }) => ({
+      kind: 'success',
+      title: 'Forecast saved',
+      description:
+        calculatedOn === shownOn
+          ? undefined
+          : 'The day has changed, so it was calculated again.',
+    }),
+  });
+}
+
+export function useCheckIn(key: CheckInKey): Write<GoalInput, Goal> {
+  return useWrite({
+    write: (input, moment) => checkIn(key, input, moment),
+    stale: ['forecasts'],
+    cacheAs: () => goalKey(key.goalId),
+    done: 'Check-in saved',
+  });
+}
+
+/** Returns a function that asks first. */
+export function useCheckInUndoing(): (
+  latest: Forecast,
+  previous: Forecast,
+) => Promise<void> {
+  const undoing = useWrite({
+    write: undoCheckIn,
+    stale: ['forecasts'],
+    deletes: true,
+    done: 'Check-in undone',
+  });
+  return async (latest, previous) => {
+    if (
+      await confirm({
+        icon: 'undo',
+        title: 'Undo the last check-in?',
+        message: `The figures of ${formatDay(latest.calculatedOn)} are removed, and the previous ones, from ${formatDay(previous.calculatedOn)}, come back.`,
+        confirmLabel: 'Undo',
+      })
+    ) {
+      undoing.run(latest);
+    }
+  };
+}
+
+/** Returns a function that asks first. It keeps its identity, so that list rows need not render again. */
+export function useForecastDeletion(): (
+  forecast: Forecast,
+  onDeleted?: () => void,
+) => Promise<void> {
+  const deletion = useRef(
+    useWrite({
+      write: deleteForecast,
+      stale: ['forecasts'],
+      deletes: true,
+      done: 'Forecast deleted',
+    }),
+  );
+  return useCallback(async ({ goalId, title }, onDeleted) => {
+    if (
+      await confirm({
+        title: 'Delete this forecast?',
+        message: `“${title}” and its log of check-ins will be deleted. This cannot be undone.`,
+      })
+    ) {
+      deletion.current.run(goalId, onDeleted);
+    }
+  }, []);
+}

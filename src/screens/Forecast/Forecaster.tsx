@@ -1,0 +1,130 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import CalculateButton from '../../components/Forecast/CalculateButton';
+import GoalFields from '../../components/Forecast/GoalFields';
+import Outlook from '../../components/Forecast/Outlook';
+import ResultCard from '../../components/Forecast/ResultCard';
+import Button from '../../components/ui/Button';
+import Columns from '../../components/ui/Columns';
+import FormScreen from '../../components/ui/FormScreen';
+import { newId } from '../../device/ids';
+import { useAnnouncement } from '../../hooks/announcements';
+import { useSaveForecast } from '../../hooks/forecasts';
+import {
+  applyChange,
+  submitGoal,
+  useCalculation,
+  useGoalForm,
+} from '../../hooks/goalForm';
+import { showToast } from '../../hooks/toasts';
+import { BLANK_GOAL } from '../../rules/forecasts/form';
+import { verdictOf } from '../../rules/forecasts/wording';
+import { theme } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
+
+export default function Forecaster({
+  navigation,
+}: ScreenProps<'Forecaster'>): ReactElement {
+  const [id] = useState(newId);
+  const form = useGoalForm(BLANK_GOAL);
+  const [result, calculate] = useCalculation(form);
+  const saving = useSaveForecast(id, result?.calculatedOn);
+  useAnnouncement(result ? verdictOf(result) : undefined);
+
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const resultTop = useRef<number>(undefined);
+  const isSeekingResult = useRef(false);
+
+  /** A new result has no position until it is laid out, and an old one is not laid out again. */
+  function seekResult(): void {
+    isSeekingResult.current = resultTop.current === undefined;
+    if (resultTop.current !== undefined) {
+      scroller.current?.scrollTo({ y: resultTop.current - theme.space.lg });
+    }
+  }
+  useEffect(() => {
+    if (!result) {
+      resultTop.current = undefined;
+    }
+  }, [result]);
+
+  function showResult(): void {
+    Keyboard.dismiss();
+    calculate();
+    seekResult();
+  }
+
+  const save = (): Promise<void> =>
+    submitGoal(form, goal =>
+      saving.run(goal, () => {
+        form.isSettled.current = true;
+        navigation.replace('ForecastDetail', { goalId: id });
+      }),
+    );
+
+  function reset(): void {
+    const typed = form.getValues();
+    form.reset(BLANK_GOAL);
+    scroller.current?.scrollTo({ y: 0 });
+    showToast({
+      kind: 'info',
+      title: 'Form cleared',
+      actions: [
+        {
+          label: 'Undo',
+          onPress: () => form.reset(typed, { keepDefaultValues: true }),
+        },
+      ],
+    });
+  }
+
+  return (
+    <FormScreen
+      title="Forecaster"
+      form={form}
+      scrollRef={scroller}
+      action={<Button label="Reset" look="link" onPress={reset} />}
+      footer={
+        <Columns minWidth={80}>
+          <CalculateButton
+            form={form}
+            hasResult={result !== null}
+            onPress={() => submitGoal(form, showResult)}
+          />
+          <Button
+            label="Save"
+            look={result ? 'primary' : 'outline'}
+            isDisabled={!result}
+            isBusy={saving.isBusy}
+            onPress={save}
+          />
+        </Columns>
+      }
+    >
+      <GoalFields form={form} />
+      {result && (
+        <View
+          style={styles.result}
+          onLayout={({ nativeEvent }) => {
+            resultTop.current = nativeEvent.layout.y;
+            if (isSeekingResult.current) {
+              seekResult();
+            }
+          }}
+        >
+          <ResultCard calculation={result} />
+          <Outlook
+            calculation={result}
+            onApply={change => {
+              applyChange(form, result, change);
+              showResult();
+            }}
+          />
+        </View>
+      )}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({ result: { gap: theme.space.xl } });
