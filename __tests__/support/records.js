@@ -77,3 +77,8 @@ export const anInquiryInput = changes => ({
 
 export const aCalculation = changes =>
   calculateForecast(aGoalInput(changes), MONDAY.today);
+
+export const GERMAN_MARKS = { decimal: ',', grouping: '.' };
+export const FRENCH_MARKS = { decimal: ',', grouping: '\u00A0' };
+export const SWISS_MARKS = { decimal: '.', grouping: '’' };
+export const EVERY_DEVICE = [US_MARKS, GERMAN_MARKS, FRENCH_MARKS, SWISS_MARKS];

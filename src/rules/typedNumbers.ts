@@ -25,7 +25,7 @@ type Digits = { whole: string; fraction: string };
 // Full-width, Arabic-Indic, Persian, Devanagari and Bengali.
 const ZEROS = [0xff10, 0x0660, 0x06f0, 0x0966, 0x09e6];
 const SIGN_BODY_SIGN =
-  /^([+-]?) ?([^\d\s.,\u066B+-]*|[a-z]+\.) ?([+-]?) ?([.,\u066B]?\d[\d.,\u066B' ]*)(\D*)$/i;
+  /^([+-]?) ?([a-z]+\.|[^\d\s.,\u066B+-]*) ?([+-]?) ?([.,\u066B]?\d[\d.,\u066B' ]*)(\D*)$/i;
 const THOUSANDS_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const WESTERN_GROUPS = /^[1-9]\d{0,2}(\D)\d{3}(\1\d{3})*$/;
 const INDIAN_GROUPS = /^[1-9]\d?(\D)(\d\d\1)+\d{3}$/;
