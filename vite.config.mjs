@@ -33,11 +33,25 @@ function worklets() {
   };
 }
 
+/** Lists the code that loads on first use, for `main.tsx` to cache when idle. */
+function laterCode() {
+  return {
+    name: 'later-code',
+    transformIndexHtml: (_, { bundle }) =>
+      Object.values(bundle ?? {})
+        .filter(chunk => chunk.isDynamicEntry)
+        .map(({ fileName }) => ({
+          tag: 'link',
+          attrs: { href: `/${fileName}`, 'data-later': true },
+        })),
+  };
+}
+
 const extensions = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig({
   root: 'web',
-  plugins: [worklets(), react()],
+  plugins: [worklets(), react(), laterCode()],
   define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

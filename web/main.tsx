@@ -9,3 +9,11 @@ enableScreens();
 void navigator.storage?.persist();
 
 createRoot(document.getElementById('root')!).render(<App />);
+
+// Well after start-up, caches the PDF writer without running it, so that an open
+// page can still make a PDF once its server is gone.
+setTimeout(() => {
+  for (const link of document.querySelectorAll('link[data-later]')) {
+    link.setAttribute('rel', 'prefetch');
+  }
+}, 5000);

@@ -1,6 +1,7 @@
 import { COMPANY } from '../../src/constants/company';
 import { fileNameFrom } from '../../src/rules/documents/fileNames';
 import { plainTextOf } from '../../src/rules/documents/plainText';
+import { unprintableWarning } from '../../src/rules/documents/printable';
 import { aQuoteDocument } from '../support/documents';
 import { aLine } from '../support/records';
 
@@ -88,4 +89,12 @@ test.each([
   [`${'x'.repeat(55)} y`, `Q-1-${'x'.repeat(55)}`],
 ])('the file name for %s', (company, name) => {
   expect(fileNameFrom(`Q-1 ${company}`)).toBe(name);
+});
+
+test('a warning names a few unprintable runs, and counts the rest', () => {
+  const clientCompany = `${'🎉'.repeat(13)} 一 二 三 四 五 六 七`;
+  expect(unprintableWarning(aQuoteDocument({ clientCompany }))).toContain(
+    `“${'🎉'.repeat(12)}…”, “一”, “二”, “三”, “四”, “五” and 2 more.`,
+  );
+  expect(unprintableWarning(aQuoteDocument())).toBeUndefined();
 });

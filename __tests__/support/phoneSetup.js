@@ -28,6 +28,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: jest.fn(async () => false),
   mkdir: jest.fn(async () => {}),
   readDir: jest.fn(async () => []),
+  readFile: jest.fn(),
+  readFileAssets: jest.fn(),
   unlink: jest.fn(async () => {}),
   writeFile: jest.fn(async () => {}),
 }));

@@ -4,11 +4,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useAnnouncement } from '../../hooks/announcements';
 import { unprintableWarning } from '../../rules/documents/printable';
+import { theme } from '../../theme';
+import Divider from '../ui/Divider';
 import Notice from '../ui/Notice';
 import Sheet from '../ui/Sheet';
+import Typography from '../ui/Typography';
 import DocumentActions, { type DocumentActionsProps } from './DocumentActions';
 import DocumentPreview from './DocumentPreview';
 
@@ -40,6 +44,9 @@ export default function DocumentSheet({
       footer={
         !isTyping && (
           <>
+            <View style={styles.edge}>
+              <Divider />
+            </View>
             {followUp}
             <DocumentActions {...actions} isPrintable={!warning} />
           </>
@@ -50,7 +57,15 @@ export default function DocumentSheet({
         <Notice tone="caution" icon="alert-outline" text={warning} />
       )}
       {children}
+      <Typography variant="caption" aria-hidden style={styles.caption}>
+        Preview
+      </Typography>
       <DocumentPreview document={shown} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: { marginTop: theme.space.sm },
+  edge: { marginHorizontal: -theme.space.xl, marginBottom: theme.space.xs },
+});

@@ -56,5 +56,5 @@ export function unprintableWarning(
   });
   const more =
     runs.length > RUNS_NAMED ? ` and ${runs.length - RUNS_NAMED} more` : '';
-  return `A PDF cannot show ${named.join(', ')}${more}. Send the text version, which can, or edit them out.`;
+  return `A PDF cannot show ${named.join(', ')}${more}. Send the text version instead, or remove these characters.`;
 }
