@@ -1,3 +1,5 @@
+import type { Day } from './time';
+
 export type ChartView = 'goals' | 'sessions' | 'forecast';
 export type ChartPeriod = 30 | 60 | 90;
 
@@ -6,4 +8,10 @@ export type MomentumCounts = {
   completedMilestones: number;
   programs: number;
   approvedQuotes: number;
+};
+
+/** Saved forecasts' completion: one point each, or each day's average if there are too many to tell apart. */
+export type GoalPoints = {
+  points: { day: Day; value: number }[];
+  isAveraged: boolean;
 };

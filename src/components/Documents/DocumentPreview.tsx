@@ -61,7 +61,12 @@ function contentOf(block: Block): ReactElement {
         </Columns>
       );
     case 'prices':
-      return <PreviewPrices {...block} />;
+      return (
+        <>
+          <Divider />
+          <PreviewPrices {...block} />
+        </>
+      );
     case 'chart':
       return <LineChart chart={block.chart} />;
   }

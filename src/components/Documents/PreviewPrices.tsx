@@ -4,7 +4,6 @@ import type { BlockOf, PricedRow } from '../../rules/documents/model';
 import { countOf } from '../../rules/text';
 import { theme } from '../../theme';
 import Button from '../ui/Button';
-import Divider from '../ui/Divider';
 import Inline from '../ui/Inline';
 import Typography from '../ui/Typography';
 
@@ -39,7 +38,6 @@ export default function PreviewPrices({
   const [shown, setShown] = useState(FIRST_ROWS);
   return (
     <View style={styles.table}>
-      <Divider />
       {rows.slice(0, shown).map((row, index) => (
         <Row key={index} row={row} />
       ))}

@@ -13,6 +13,7 @@ import { fileNameFrom } from './fileNames';
 import {
   letterheadOf,
   type Block,
+  type BlockOf,
   type OutgoingDocument,
   type PricedRow,
 } from './model';
@@ -24,13 +25,6 @@ export type QuoteDocumentOptions = {
   preparedBy: string;
 };
 
-/** A fitted discount such as 11.1111% would only puzzle a client. */
-function discountLabel(discountPct: number, marks: NumberMarks): string {
-  return Big(discountPct).round(2).eq(discountPct)
-    ? `Discount (${formatNumber(discountPct, marks)}%)`
-    : 'Discount';
-}
-
 /** The first line is the title, unless it is a paragraph in itself. */
 function titled(description: string): Pick<PricedRow, 'title' | 'text'> {
   const [title = '', ...rest] = description.split('\n');
@@ -39,7 +33,12 @@ function titled(description: string): Pick<PricedRow, 'title' | 'text'> {
     : { title, text: rest.join('\n') };
 }
 
-function pricesOf(quote: Quote, marks: NumberMarks): Block {
+/** A client sees no empty discount, and no fitted percentage such as 11.1111% to puzzle over. */
+export function pricesOf(
+  quote: Quote,
+  marks: NumberMarks,
+  reader: 'client' | 'coach',
+): BlockOf<'prices'> {
   const money = (cents: number) => formatMoney(cents, quote.currency, marks);
   const rowOf = (line: QuoteLine): PricedRow => ({
     ...titled(line.description),
@@ -51,10 +50,16 @@ function pricesOf(quote: Quote, marks: NumberMarks): Block {
   });
   const totals = totalsOf(quote.lines, quote.discountPct);
   const sums = [{ label: 'Subtotal', value: money(totals.subtotalCents) }];
-  if (totals.discountCents > 0) {
+  const { discountPct } = quote;
+  if (reader === 'coach' || totals.discountCents > 0) {
+    const showsPct =
+      reader === 'coach' || Big(discountPct).round(2).eq(discountPct);
     sums.push({
-      label: discountLabel(quote.discountPct, marks),
-      value: `−${money(totals.discountCents)}`,
+      label: showsPct
+        ? `Discount (${formatNumber(discountPct, marks)}%)`
+        : 'Discount',
+      value:
+        (totals.discountCents > 0 ? '−' : '') + money(totals.discountCents),
     });
   }
   return {
@@ -93,7 +98,7 @@ export function quoteDocument(
       ],
     },
     partiesOf(quote, cleanLine(preparedBy)),
-    pricesOf(quote, marks),
+    pricesOf(quote, marks, 'client'),
   ];
   if (includeNotes && quote.notes) {
     blocks.push({ kind: 'paragraph', caption: 'Notes', text: quote.notes });

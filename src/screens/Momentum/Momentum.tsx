@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CountTile from '../../components/Momentum/CountTile';
+import VelocityCard from '../../components/Momentum/VelocityCard';
 import UnfinishedQuoteOffer from '../../components/Quotes/UnfinishedQuoteOffer';
 import Button from '../../components/ui/Button';
 import Columns from '../../components/ui/Columns';
@@ -82,6 +83,7 @@ export default function Momentum({
           />
         </Columns>
       </View>
+      <VelocityCard />
       <Columns minWidth={136}>
         <Button
           label="Recent forecasts"

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import PreviewPrices from '../../components/Documents/PreviewPrices';
 import ClientContactActions from '../../components/Quotes/ClientContactActions';
 import QuoteLog from '../../components/Quotes/QuoteLog';
-import QuotePricing from '../../components/Quotes/QuotePricing';
 import QuoteStanding from '../../components/Quotes/QuoteStanding';
 import Button from '../../components/ui/Button';
 import Columns from '../../components/ui/Columns';
@@ -15,6 +15,7 @@ import { STATUS_LABELS } from '../../constants/labels';
 import { deviceMarks } from '../../device/locale';
 import { choose, confirm, openSheet } from '../../hooks/openSheet';
 import { useDeleteQuote, useQuote, useStatusChange } from '../../hooks/quotes';
+import { pricesOf } from '../../rules/documents/quoteDocument';
 import { formatMoney } from '../../rules/money';
 import { nextStatuses, wasEverSent } from '../../rules/quotes/status';
 import { theme } from '../../theme';
@@ -118,7 +119,9 @@ export default function QuoteDetail({
         <Fact label="Company" value={quote.clientCompany} />
         <ClientContactActions quote={quote} />
       </Group>
-      <QuotePricing quote={quote} />
+      <Group caption="Lines">
+        <PreviewPrices {...pricesOf(quote, deviceMarks, 'coach')} />
+      </Group>
       {quote.notes !== '' && (
         <Group caption="Notes">
           <Typography selectable>{quote.notes}</Typography>
