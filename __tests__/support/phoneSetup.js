@@ -25,6 +25,7 @@ jest.mock(
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   MainBundlePath: '/bundle',
+  TemporaryDirectoryPath: '/tmp',
   exists: jest.fn(async () => false),
   mkdir: jest.fn(async () => {}),
   readDir: jest.fn(async () => []),
