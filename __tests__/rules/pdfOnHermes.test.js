@@ -1,7 +1,6 @@
-import { fromByteArray } from 'base64-js';
 import { aQuoteDocument } from '../support/documents';
 import { bundleForEngines } from '../support/hermes';
-import { fontFiles, readPdf } from '../support/pdfs';
+import { fontsInBase64, readPdf } from '../support/pdfs';
 import { aLine } from '../support/records';
 
 test('Hermes makes the same PDF as Node, byte for byte', () => {
@@ -12,12 +11,7 @@ test('Hermes makes the same PDF as Node, byte for byte', () => {
       lines: Array.from({ length: 40 }, () => aLine()),
     }),
     withChart: true,
-    fonts: Object.fromEntries(
-      Object.entries(fontFiles()).map(([face, file]) => [
-        face,
-        fromByteArray(file),
-      ]),
-    ),
+    fonts: fontsInBase64(),
   };
   const { pdf } = JSON.parse(engines.onHermes({ input }));
   const { text } = readPdf(Buffer.from(pdf, 'base64'));

@@ -10,6 +10,14 @@ export const fontFiles = () => ({
   contentStrong: fontFile('Lato-Bold'),
 });
 
+export const fontsInBase64 = () =>
+  Object.fromEntries(
+    Object.entries(fontFiles()).map(([face, file]) => [
+      face,
+      Buffer.from(file).toString('base64'),
+    ]),
+  );
+
 export const readFont = async face => fontFiles()[face];
 
 /**

@@ -10,7 +10,8 @@ export type OpenFonts = Record<PdfFace, Font>;
  * ignores kerning.
  */
 export function openFont(file: Uint8Array): Font {
-  const font = fontkit.create(file);
+  // fontkit copies an array byte by byte, but takes a buffer as it is.
+  const font = fontkit.create(file.slice().buffer as unknown as Uint8Array);
   font.layout = text => ({ glyphs: font.glyphsForString(text) }) as GlyphRun;
   return font;
 }
