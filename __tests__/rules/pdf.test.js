@@ -189,13 +189,14 @@ test('a report keeps each heading on the page of its chart', async () => {
         facts: numbered(6, fact => ({
           label: `Figure ${fact}`,
           value: '8.57',
+          caption: 'units a week',
         })),
       },
       { kind: 'chart', chart: aBurnDown() },
     ]).flat(),
   });
   for (const { text } of pages) {
-    expect(timesIn(text, 'Objective')).toBeGreaterThan(0);
+    expect(text).toContain('Figure 6\n8.57\nunits a week');
     for (const label of ['Remaining work units', 'Projection', 'Target']) {
       expect(timesIn(text, label)).toBe(timesIn(text, 'Objective'));
     }

@@ -36,12 +36,15 @@ function contentOf(block: Block): ReactElement {
     case 'facts':
       return (
         <Columns>
-          {block.facts.map(({ label, value, tone }) => (
+          {block.facts.map(({ label, value, caption, tone }) => (
             <View key={label} accessible>
               <Caption text={label} />
               <Typography variant="strong" tone={tone}>
                 {value}
               </Typography>
+              {caption !== undefined && (
+                <Typography variant="meta">{caption}</Typography>
+              )}
             </View>
           ))}
         </Columns>

@@ -32,9 +32,7 @@ function factsOf(goal: Goal, marks: NumberMarks): Fact[] {
   return [
     { label: 'Worked out on', value: formatDay(goal.calculatedOn) },
     { label: 'Target date', value: formatDay(goal.targetDate) },
-    ...figuresOf(goal, marks).map(({ caption, ...figure }) =>
-      caption ? { ...figure, value: `${figure.value} (${caption})` } : figure,
-    ),
+    ...figuresOf(goal, marks),
     ...(previous
       ? [
           {

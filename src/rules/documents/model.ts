@@ -2,7 +2,13 @@ import type { Tone } from '../../theme';
 import type { CompanyContent } from '../../types/company';
 import type { Chart } from '../charts/model';
 
-export type Fact = { label: string; value: string; tone?: Tone };
+export type Fact = {
+  label: string;
+  value: string;
+  /** A quieter line under the value, such as its unit. */
+  caption?: string;
+  tone?: Tone;
+};
 
 export type PricedRow = {
   /** Stands out above `text`. Either may be empty. */

@@ -3,8 +3,8 @@ import type { Block, Fact, OutgoingDocument, PricedRow } from './model';
 
 const INDENT = '   ';
 
-function factLine({ label, value }: Fact): string {
-  return `${label}: ${value}`;
+function factLine({ label, value, caption }: Fact): string {
+  return `${label}: ${value}${caption ? ` (${caption})` : ''}`;
 }
 
 // Mail is read in a proportional font, so nothing is lined up in columns.

@@ -26,7 +26,7 @@ const BLOCK_GAP = 16;
 /** Taller ones may be split between pages. */
 const TALLEST_WHOLE = { paragraph: 120, section: 520 };
 
-type Cell = [text: string, style: TextStyle][];
+type Cell = [text: string | undefined, style: TextStyle][];
 
 /** Cells in rows of equal columns. */
 function grid(cells: Cell[], columns: number, galley: Galley): Strip[] {
@@ -37,7 +37,9 @@ function grid(cells: Cell[], columns: number, galley: Galley): Strip[] {
       .slice(first, first + columns)
       .map((cell, column) =>
         cell.flatMap(([text, style]) =>
-          linesAt(galley.wrap(text, style, pitch - GUTTER), column * pitch),
+          text
+            ? linesAt(galley.wrap(text, style, pitch - GUTTER), column * pitch)
+            : [],
         ),
       );
     rows.push(...(first > 0 ? [gap(10)] : []), sideBySide(row));
@@ -68,9 +70,10 @@ function blockStrips(block: Block, galley: Galley): Strip[] {
       return paragraphStrips(block, galley);
     case 'facts':
       return grid(
-        block.facts.map(({ label, value, tone }) => [
+        block.facts.map(({ label, value, caption, tone }) => [
           [label, STYLES.caption],
           [value, toned(STYLES.name, tone)],
+          [caption, STYLES.secondary],
         ]),
         block.facts.length > 2 ? 3 : 2,
         galley,
