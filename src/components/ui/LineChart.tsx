@@ -97,6 +97,16 @@ export default function LineChart({
 
   return (
     <View style={styles.chart}>
+      {/* Above the chart, where the hand does not hide it. */}
+      <Typography
+        variant="meta"
+        aria-hidden={!point}
+        style={point && styles.value}
+      >
+        {point
+          ? `${point.series.name}: ${describePoint(chart, point)}`
+          : 'Touch the chart to read a value.'}
+      </Typography>
       <View
         accessible
         role="img"
@@ -152,15 +162,6 @@ export default function LineChart({
           ))}
         </Inline>
       )}
-      <Typography
-        variant="meta"
-        aria-hidden={!point}
-        style={point && styles.value}
-      >
-        {point
-          ? `${point.series.name}: ${describePoint(chart, point)}`
-          : 'Touch the chart to read a value.'}
-      </Typography>
     </View>
   );
 }
