@@ -38,17 +38,26 @@ describe.each([
   ['ios', 'maps:?q='],
   ['android', 'geo:0,0?q='],
 ])('on %s', (system, mapQuery) => {
-  // Switched once the screen is drawn, since Jest loads only iOS's own views.
-  async function handOff({ open, button }, answer) {
-    await open();
-    const linking = standInForLinking(answer);
+  // Switched only for the tap, since Jest loads iOS's own views.
+  async function handOff(button, answer) {
+    jest.clearAllMocks();
+    const { urls } = standInForLinking(answer);
     const switched = jest.replaceProperty(Platform, 'OS', system);
     await tap(button);
     switched.restore();
-    return linking;
+    return urls;
   }
 
-  describe.each([
+  async function expectWayOut({ link, copy, text }) {
+    expect(screen.getByText(NO_APP)).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      `${NO_APP}. ${copy}${link.startsWith('mailto:') ? ' or Share' : ''}`,
+    );
+    await tap(copy);
+    expect(copied()).toContain(text);
+  }
+
+  test.each([
     {
       place: 'Company',
       open: openCompany,
@@ -121,50 +130,33 @@ describe.each([
       copy: 'Copy message',
       text: 'Six managers.\nFrom May?\n\nName: Ann Lee',
     },
-  ])('$button on $place', handoff => {
-    const { link, copy, text } = handoff;
-    const isMail = link.startsWith('mailto:');
-    const isCallPrompt = system === 'ios' && link.startsWith('tel:');
+  ])(
+    '$button on $place: opened, with no handler, and rejected',
+    async handoff => {
+      const { open, button, link } = handoff;
+      await open();
 
-    async function expectWayOut() {
-      expect(screen.getByText(NO_APP)).toBeOnTheScreen();
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-        `${NO_APP}. ${copy}${isMail ? ' or Share' : ''}`,
-      );
-      await tap(copy);
-      expect(copied()).toContain(text);
-    }
-
-    test('opens its link, with no failure', async () => {
-      const { urls } = await handOff(handoff, 'opens');
+      const urls = await handOff(button, 'opens');
       // A message's whole wording is tested with the rules.
       const end = link.includes('&body=') ? link.length : undefined;
       expect(urls.map(url => url.slice(0, end))).toEqual([link]);
       expect(screen.queryByText(NO_APP)).toBeNull();
       expect(screen.queryAllByText(/^Opening your/)).toHaveLength(
-        isMail ? 1 : 0,
+        link.startsWith('mailto:') ? 1 : 0,
       );
-    });
 
-    test('with no handler, says so and offers Copy', async () => {
-      const { urls } = await handOff(handoff, 'no handler');
-      expect(urls).toEqual([]);
-      await expectWayOut();
-    });
+      expect(await handOff(button, 'no handler')).toEqual([]);
+      await expectWayOut(handoff);
 
-    if (isCallPrompt) {
-      test('rejected, is a cancelled prompt and no error', async () => {
-        const { urls } = await handOff(handoff, 'rejects');
-        expect(urls).toEqual([link]);
+      expect(await handOff(button, 'rejects')).toEqual(urls);
+      if (system === 'ios' && link.startsWith('tel:')) {
+        // The user cancelled the call prompt.
         expect(screen.queryByText(NO_APP)).toBeNull();
-      });
-    } else {
-      test('rejected, says so and offers Copy', async () => {
-        await handOff(handoff, 'rejects');
-        await expectWayOut();
-      });
-    }
-  });
+      } else {
+        await expectWayOut(handoff);
+      }
+    },
+  );
 });
 
 test('a check that rejects counts as no handler', async () => {

@@ -33,3 +33,9 @@ export function isLongerThan(text: string, characters: number): boolean {
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`;
 }
+
+/** Of the first and the last word: "Émile van Dijk" gives "ÉD". */
+export function initialsOf(name: string): string {
+  const [first, ...others] = name.split(' ').map(([letter]) => letter);
+  return [first, others.pop()].join('').toUpperCase();
+}

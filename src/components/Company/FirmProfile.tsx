@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react';
 import { COMPANY } from '../../constants/company';
+import { initialsOf } from '../../rules/text';
 import MarkedList from './MarkedList';
-
-function initialsOf(name: string): string {
-  const [first, ...others] = name.split(/\s+/).map(([letter]) => letter);
-  return [first, others.pop()].join('');
-}
 
 export default function FirmProfile(): ReactElement {
   const { timeline, leaders, methodology } = COMPANY;

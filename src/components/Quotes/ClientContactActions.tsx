@@ -3,8 +3,8 @@ import { COMPANY } from '../../constants/company';
 import { deviceMarks } from '../../device/locale';
 import { mailAboutQuote, quoteFollowUp } from '../../rules/handoffs/messages';
 import type { Quote } from '../../types/quotes';
-import ContactActions from '../Company/ContactActions';
 import MailButton from '../Company/MailButton';
+import PersonContact from '../Company/PersonContact';
 
 export default function ClientContactActions({
   quote,
@@ -13,7 +13,9 @@ export default function ClientContactActions({
 }): ReactElement {
   return (
     <>
-      <ContactActions
+      <PersonContact
+        name={quote.clientName}
+        company={quote.clientCompany}
         phone={quote.clientPhone}
         mail={mailAboutQuote(quote, COMPANY)}
         mailLabel="E-mail"

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ContactActions from '../../components/Company/ContactActions';
 import InquiryStanding from '../../components/Company/InquiryStanding';
 import MailButton from '../../components/Company/MailButton';
+import PersonContact from '../../components/Company/PersonContact';
 import ActionRow from '../../components/ui/ActionRow';
 import Button from '../../components/ui/Button';
-import Fact from '../../components/ui/Fact';
 import Group from '../../components/ui/Group';
 import IconText from '../../components/ui/IconText';
 import MissingRecord from '../../components/ui/MissingRecord';
@@ -52,9 +51,9 @@ export default function InquiryDetail({
         <IconText icon="cellphone" text={NOT_SENT} />
       </View>
       <Group caption="From">
-        <Fact label="Name" value={inquiry.name} />
-        <Fact label="Company" value={inquiry.company} />
-        <ContactActions
+        <PersonContact
+          name={inquiry.name}
+          company={inquiry.company}
           phone={inquiry.phone}
           mail={inquiryReply(inquiry, COMPANY)}
           mailLabel="Reply"

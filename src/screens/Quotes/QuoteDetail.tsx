@@ -6,7 +6,6 @@ import QuoteLog from '../../components/Quotes/QuoteLog';
 import QuoteStanding from '../../components/Quotes/QuoteStanding';
 import Button from '../../components/ui/Button';
 import Columns from '../../components/ui/Columns';
-import Fact from '../../components/ui/Fact';
 import Group from '../../components/ui/Group';
 import MissingRecord from '../../components/ui/MissingRecord';
 import ScrollScreen from '../../components/ui/ScrollScreen';
@@ -113,10 +112,6 @@ export default function QuoteDetail({
         <QuoteStanding quote={quote} />
       </View>
       <Group caption="Client">
-        {quote.clientName !== '' && (
-          <Fact label="Name" value={quote.clientName} />
-        )}
-        <Fact label="Company" value={quote.clientCompany} />
         <ClientContactActions quote={quote} />
       </Group>
       <Group caption="Lines">
