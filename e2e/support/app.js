@@ -25,6 +25,7 @@ export function appOn(page) {
     field: (name, scope) =>
       (scope ?? page)
         .getByLabel(name, { exact: true })
+        .and(page.locator(':not([role=tab])'))
         .filter({ visible: true }),
     text: (words, scope) =>
       (scope ?? page)
