@@ -7,6 +7,7 @@ import {
 import FitTotalSheet from './components/Quotes/FitTotalSheet';
 import ProgramPickerSheet from './components/Quotes/ProgramPickerSheet';
 import SendQuoteSheet from './components/Quotes/SendQuoteSheet';
+import RestoreSheet from './components/Settings/RestoreSheet';
 import ChoiceSheet from './components/ui/ChoiceSheet';
 import ConfirmSheet from './components/ui/ConfirmSheet';
 import CurrencySheet from './components/ui/CurrencySheet';
@@ -28,6 +29,7 @@ declare module 'react-native-actions-sheet' {
     'pick-currency': Asks<typeof CurrencySheet, string>;
     'pick-program': Asks<typeof ProgramPickerSheet, Program>;
     'send-quote': Asks<typeof SendQuoteSheet, 'sent'>;
+    restore: Asks<typeof RestoreSheet>;
     'fit-total': Asks<typeof FitTotalSheet, { discountPct: number }>;
   }
 }
@@ -39,6 +41,7 @@ const SHEETS: Record<keyof Sheets, ElementType> = {
   'pick-currency': CurrencySheet,
   'pick-program': ProgramPickerSheet,
   'send-quote': SendQuoteSheet,
+  restore: RestoreSheet,
   'fit-total': FitTotalSheet,
 };
 

@@ -141,8 +141,9 @@ test.each([
   ['a restore', backup => restoreBackup(fileOf(backup), ignoreProgress)],
 ])('%s leaves none of the old text', async (_, replace) => {
   const emptyBackup = await backupText();
-  for (let count = 0; count < 200; count++) {
-    await random.pick(Object.values(KINDS))[0](`zq${count}qz`);
+  for (let count = 0; count < 3000; count++) {
+    const [save, remove] = random.pick(Object.values(KINDS));
+    await random.pick([save, save, remove])(`zq${random.between(1, 600)}qz`);
   }
   await saveRemembered('preparedBy', 'zq1000qz');
   await replace(emptyBackup);

@@ -17,8 +17,8 @@ import {
 } from '../types/backups';
 import type { Moment } from '../types/time';
 import { inTurn, writeInParts } from './database/connection';
-import { countRecords, insertingLists, readList } from './recordLists';
-import { EMPTYING_USER_TABLES } from './workspace';
+import { insertingLists, readList } from './recordLists';
+import { countRecords, EMPTYING_USER_TABLES } from './workspace';
 
 async function writeBackup(
   append: Append,
@@ -95,7 +95,8 @@ export function restoreBackup(
   return writeInParts(async run => {
     await run([
       ...EMPTYING_USER_TABLES,
-      { sql: 'UPDATE meta SET seeded = 1' },
+      // Emptying every table zeroed every page, stale copies included.
+      { sql: 'UPDATE meta SET seeded = 1, hasRemnants = 0' },
       // A reformatted file may list quotes before their programs.
       { sql: 'PRAGMA defer_foreign_keys = ON' },
     ]);

@@ -2,7 +2,6 @@ import {
   LIST_NAMES,
   type ListName,
   type Lists,
-  type RecordCounts,
   type Records,
 } from '../types/backups';
 import { select } from './database/connection';
@@ -61,13 +60,6 @@ const TABLES: { [List in ListName]: Table<Records[List]> } = {
     inserting: values => insertRows('remembered', values),
   },
 };
-
-export async function countRecords(): Promise<RecordCounts> {
-  const [counts] = await select<RecordCounts>(
-    `SELECT ${LIST_NAMES.map(list => `(SELECT count(*) FROM ${list}) AS ${list}`).join()}`,
-  );
-  return counts as RecordCounts;
-}
 
 /** Visits a whole list, a few records at a time. Call it within a turn. */
 export async function readList<List extends ListName>(

@@ -9,7 +9,8 @@ import type {
 import type { NumberMarks } from '../types/locale';
 import type { Day } from '../types/time';
 import { inTurn } from './database/connection';
-import { countRecords, readList } from './recordLists';
+import { readList } from './recordLists';
+import { countRecords } from './workspace';
 
 const SHEETS: { [List in ExportedList]: Columns<Records[List]> } = {
   quotes: QUOTE_SHEET,

@@ -1,4 +1,5 @@
-import { connect, write } from './database/connection';
+import { LIST_NAMES, type RecordCounts } from '../types/backups';
+import { connect, select, write } from './database/connection';
 import { migrate } from './database/migrate';
 import { eraseRemnants } from './database/remnants';
 import type { OpenDriver, Statement } from './database/sqlDriver';
@@ -39,4 +40,11 @@ export async function openWorkspace(openDriver: OpenDriver): Promise<Opening> {
 export async function deleteAllData(): Promise<void> {
   await write(...EMPTYING_USER_TABLES);
   await eraseRemnants();
+}
+
+export async function countRecords(): Promise<RecordCounts> {
+  const [counts] = await select<RecordCounts>(
+    `SELECT ${LIST_NAMES.map(list => `(SELECT count(*) FROM ${list}) AS ${list}`).join()}`,
+  );
+  return counts as RecordCounts;
 }

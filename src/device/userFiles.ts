@@ -7,7 +7,7 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import type { OutgoingFile, PickedFile } from '../types/backups';
-import { clearTemporaryExports, writeTemporaryExport } from './files';
+import { writeTemporaryExport } from './files';
 
 /** Little enough that a phone handles it between two frames. */
 const PIECE_BYTES = 64 * 1024;
@@ -76,13 +76,13 @@ function localFile(uri: string, size: number): PickedFile {
       }
       return true;
     },
-    discard: clearTemporaryExports,
   };
 }
 
 /**
- * Resolves with null if the user cancels. A file above `largestBytes` is not
- * copied, so only its size can be used.
+ * Resolves with null if the user cancels. It reads from a copy, which
+ * `clearTemporaryExports` removes. A file that is empty or above
+ * `largestBytes` is not copied, so only its size can be used.
  */
 export async function pickUserFile(
   largestBytes: number,
@@ -92,7 +92,7 @@ export async function pickUserFile(
   if (!picked) {
     return null;
   }
-  if (picked.size !== null && picked.size > largestBytes) {
+  if (picked.size === 0 || (picked.size && picked.size > largestBytes)) {
     return localFile(picked.uri, picked.size);
   }
   const [copy] = await keepLocalCopy({

@@ -34,7 +34,6 @@ function pickedFile(file: File): PickedFile {
       }
       return true;
     },
-    discard: async () => {},
   };
 }
 
@@ -44,12 +43,15 @@ export function pickUserFile(
 ): Promise<PickedFile | null> {
   const input = document.createElement('input');
   input.type = 'file';
-  return new Promise(resolve => {
+  input.hidden = true;
+  // Outside the page, it could be collected while the user is choosing.
+  document.body.append(input);
+  return new Promise<PickedFile | null>(resolve => {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
       resolve(file ? pickedFile(file) : null);
     };
     input.click();
-  });
+  }).finally(() => input.remove());
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Coverable from '../components/ui/Coverable';
 import { useOpenSheets } from '../hooks/openSheet';
+import { useRemnantErasing } from '../hooks/remnants';
 import { useClockWatch } from '../hooks/today';
 import { useWorkspace } from '../hooks/workspace';
 import type { Tabs } from '../types/navigation';
@@ -29,6 +30,7 @@ function tabBar(props: BottomTabBarProps): ReactElement {
 function FiveTabs(): ReactElement {
   const edition = useWorkspace(workspace => workspace.edition);
   useClockWatch();
+  useRemnantErasing();
   return (
     <Tab.Navigator
       backBehavior="history"

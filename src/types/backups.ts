@@ -52,6 +52,10 @@ export type PickedFile = {
   read(
     visit: (text: string, bytesRead: number) => Promise<void>,
   ): Promise<boolean>;
-  /** Removes any copy that the app holds. */
-  discard(): Promise<void>;
+};
+
+/** A file that passed every check, beside what it would replace. */
+export type CheckedBackup = BackupSummary & {
+  file: PickedFile;
+  present: RecordCounts;
 };

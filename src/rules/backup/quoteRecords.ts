@@ -100,7 +100,7 @@ const filedQuote = shape<FiledQuote>({
       sortOrder: number({ decimals: 0, min: 0, max: LIMITS.quantity }),
       programId: optional(id),
       programTerms,
-      description: paragraphs('optional'),
+      description: paragraphs('required'),
       quantity: number(QUANTITY_RULE),
       unitPriceCents: cents,
     }),

@@ -5,6 +5,7 @@ import type { Inquiry } from '../../types/inquiries';
 import { PROGRAM_CATEGORIES, type Program } from '../../types/programs';
 import type { ProgramTerms } from '../../types/quotes';
 import { FORECAST_RULES } from '../forecasts/inputs';
+import { DURATION_RULE, SESSIONS_RULE } from '../programForm';
 import {
   anyText,
   currency,
@@ -30,8 +31,8 @@ const HUGE = Number.MAX_SAFE_INTEGER;
 export const cents = number({ decimals: 0, min: 0, max: LIMITS.amount });
 
 export const TERMS_FIELDS: Fields<ProgramTerms> = {
-  durationWeeks: number({ decimals: 0, min: 1, max: 104 }),
-  sessions: number({ decimals: 0, min: 0, max: HUGE }),
+  durationWeeks: number(DURATION_RULE),
+  sessions: number(SESSIONS_RULE),
   outcomes: listOf('outcome', paragraphs('required')),
 };
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import BackupRows from '../../components/Settings/BackupRows';
 import ActionRow from '../../components/ui/ActionRow';
 import Notice from '../../components/ui/Notice';
 import ScrollScreen from '../../components/ui/ScrollScreen';
@@ -42,8 +43,9 @@ export default function Settings(): ReactElement {
     <ScrollScreen title="Settings">
       <Notice
         icon="lock-open-outline"
-        text="Your data is stored unencrypted on this device. Nothing leaves it unless you send it."
+        text="Your data is stored unencrypted on this device. Nothing leaves it unless you send it. It is left out of cloud backups and transfers to a new phone, so back it up yourself."
       />
+      <BackupRows />
       <Section caption="Remove">
         <ActionRow
           icon="broom"
