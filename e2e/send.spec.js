@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { readPdf } from '../__tests__/support/pdfs';
 import { expect, test } from './support/app';
+import { copiedText, sharePdf } from './support/documents';
 import {
   changeStatus,
   createQuote,
@@ -11,24 +10,6 @@ import {
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 const PDF_CODE = /\/assets\/(pdf|Lato|Archivo)[^/]*\.js$/;
-
-async function sharePdf(app) {
-  const downloading = app.page.waitForEvent('download');
-  await app.tap('Share PDF');
-  const download = await downloading;
-  return {
-    name: download.suggestedFilename(),
-    ...readPdf(readFileSync(await download.path())),
-  };
-}
-
-async function copiedText(app) {
-  await app.page.evaluate(() => navigator.clipboard.writeText(''));
-  await app.tap('Copy text');
-  const read = () => app.page.evaluate(() => navigator.clipboard.readText());
-  await expect.poll(read).not.toBe('');
-  return read();
-}
 
 test('six taps and no typing take a program to a returning client', async ({
   app,

@@ -4,6 +4,7 @@ import {
   type SheetDefinition,
   type Sheets,
 } from 'react-native-actions-sheet';
+import ReportSheet from './components/Forecast/ReportSheet';
 import FitTotalSheet from './components/Quotes/FitTotalSheet';
 import ProgramPickerSheet from './components/Quotes/ProgramPickerSheet';
 import SendQuoteSheet from './components/Quotes/SendQuoteSheet';
@@ -30,6 +31,7 @@ declare module 'react-native-actions-sheet' {
     'pick-program': Asks<typeof ProgramPickerSheet, Program>;
     'send-quote': Asks<typeof SendQuoteSheet, 'sent'>;
     restore: Asks<typeof RestoreSheet>;
+    'share-report': Asks<typeof ReportSheet>;
     'fit-total': Asks<typeof FitTotalSheet, { discountPct: number }>;
   }
 }
@@ -42,6 +44,7 @@ const SHEETS: Record<keyof Sheets, ElementType> = {
   'pick-program': ProgramPickerSheet,
   'send-quote': SendQuoteSheet,
   restore: RestoreSheet,
+  'share-report': ReportSheet,
   'fit-total': FitTotalSheet,
 };
 

@@ -3,6 +3,7 @@ import {
   goalSchema,
   readGoal,
   typedGoalOf,
+  withSignSwitched,
 } from '../../src/rules/forecasts/form';
 import { aGoalInput, MONDAY, US_MARKS } from '../support/records';
 
@@ -101,4 +102,16 @@ test.each([
   expect(readGoal(typedGoalOf(goal, marks), { ...context, marks })).toEqual(
     goal,
   );
+});
+
+test.each([
+  ['20', '−20'],
+  ['+7,5', '−7,5'],
+  ['-20', '20'],
+  ['−20', '20'],
+  ['0', '−'],
+  ['', '−'],
+  ['−', ''],
+])('switching the sign of "%s" gives "%s"', (before, after) => {
+  expect(withSignSwitched(before)).toBe(after);
 });

@@ -90,7 +90,7 @@ test.each([
 });
 
 test('the notes say what the required velocity compares with, or why there is none', () => {
-  expect(notes()).toMatch('with the adjusted velocity');
+  expect(notes()).toMatch('with the adjusted one');
   const inside = { remainingUnits: 0, targetDate: '2027-03-04' };
   expect(figure('Required velocity', inside).value).toBe('Not achievable');
   expect(notes(inside)).toMatch(

@@ -1,6 +1,7 @@
 import { useCallback, useRef } from 'react';
 import {
   listForecasts,
+  listForecastsLateFirst,
   tallyForecasts,
   type ForecastTallies,
 } from '../api/forecastLists';
@@ -8,6 +9,7 @@ import {
   checkIn,
   deleteForecast,
   getForecast,
+  getForecasts,
   saveForecast,
   undoCheckIn,
   type CheckInKey,
@@ -20,7 +22,7 @@ import type {
   GoalInput,
 } from '../types/forecasts';
 import type { Day } from '../types/time';
-import { confirm } from './openSheet';
+import { confirm, openSheet } from './openSheet';
 import { usePagedList, useRead, type PagedList } from './reads';
 import { useToday } from './today';
 import { useWrite, type Write } from './writes';
@@ -34,6 +36,16 @@ export function useForecastList(filter: ForecastFilter): PagedList<Forecast> {
   return usePagedList(['forecasts', 'list', filter, today], page =>
     listForecasts(filter, today, page),
   );
+}
+
+export function useForecastsLateFirst(search: string): PagedList<Forecast> {
+  return usePagedList(['forecasts', 'lateFirst', search], page =>
+    listForecastsLateFirst(search, page),
+  );
+}
+
+export async function previewReport(goalIds: string[]): Promise<void> {
+  await openSheet('share-report', { goals: await getForecasts(goalIds) });
 }
 
 export function useForecastTallies(

@@ -8,6 +8,7 @@ import {
   type FieldValues,
   type Mode,
   type Resolver,
+  type ResolverResult,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { AnyObjectSchema, ValidationError } from 'yup';
@@ -20,6 +21,21 @@ export type CheckedForm<Values extends FieldValues> = UseFormReturn<Values> & {
   /** Set this once the values are stored, and leaving no longer asks. */
   isSettled: RefObject<boolean>;
 };
+
+/** The resolver's own order is not the form's, and the first error is the one reported. */
+function inFieldOrder<Values extends FieldValues>(
+  result: ResolverResult<Values>,
+  names: string[],
+): ResolverResult<Values> {
+  const topNames = names.map(name => name.replace(/\..*/, ''));
+  const errors = Object.entries(result.errors).sort(
+    ([one], [other]) => topNames.indexOf(one) - topNames.indexOf(other),
+  );
+  return {
+    ...result,
+    errors: Object.fromEntries(errors),
+  } as ResolverResult<Values>;
+}
 
 /** Checks only the field that changed, so that a keystroke costs the same in any size of form. */
 function resolverFor<Values extends FieldValues>(
@@ -36,7 +52,9 @@ function resolverFor<Values extends FieldValues>(
     };
     const [name, ...others] = options.names ?? [];
     if (name === undefined || others.length > 0) {
-      return checkAll(values, context, options);
+      return Promise.resolve(checkAll(values, context, options)).then(result =>
+        inFieldOrder(result, options.names ?? []),
+      );
     }
     try {
       // `from` hands the whole form to checks that compare fields.

@@ -9,6 +9,7 @@ import CheckIn from '../screens/Forecast/CheckIn';
 import ForecastDetail from '../screens/Forecast/ForecastDetail';
 import Forecaster from '../screens/Forecast/Forecaster';
 import ForecastHistory from '../screens/Forecast/ForecastHistory';
+import ReportGoals from '../screens/Forecast/ReportGoals';
 import ProgramDetail from '../screens/Programs/ProgramDetail';
 import ProgramEdit from '../screens/Programs/ProgramEdit';
 import ProgramList from '../screens/Programs/ProgramList';
@@ -77,6 +78,7 @@ export function ForecastStack(): ReactElement {
       <Stack.Screen name="Forecaster" component={Forecaster} />
       <Stack.Screen name="ForecastDetail" component={ForecastDetail} />
       <Stack.Screen name="CheckIn" component={CheckIn} />
+      <Stack.Screen name="ReportGoals" component={ReportGoals} />
     </TabStack>
   );
 }

@@ -28,6 +28,7 @@ export type Routes = {
   ForecastDetail: { goalId: string };
   /** `change` is a suggestion to start from. */
   CheckIn: { goalId: string; change?: Partial<ForecastInput> };
+  ReportGoals: undefined;
 
   Company: undefined;
   InquiryForm: undefined;

@@ -38,7 +38,7 @@ function deleteSign(): ReactElement {
 /** A swipe asks to delete and springs back, so that a recycled row is never left open. */
 function ForecastRow({ forecast, onOpen, onDelete }: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
-  // A browser sends a click at the end of a drag.
+  // A browser ends a drag with a click, which can come after the row has closed.
   const isSwiped = useRef(false);
   const today = useToday();
   return (
@@ -54,7 +54,9 @@ function ForecastRow({ forecast, onOpen, onDelete }: Props): ReactElement {
         onDelete(forecast);
       }}
       onSwipeableClose={() => {
-        isSwiped.current = false;
+        setTimeout(() => {
+          isSwiped.current = false;
+        });
       }}
       containerStyle={styles.row}
     >

@@ -46,7 +46,7 @@ export default function GoalLog({ goal }: { goal: Goal }): ReactElement | null {
               <Typography>{verdictOf(entry)}</Typography>
               <Typography variant="secondary">
                 {before
-                  ? changesOf(before, entry, deviceMarks).join(' · ')
+                  ? changesOf(before, entry, deviceMarks)
                   : 'First forecast'}
               </Typography>
             </View>

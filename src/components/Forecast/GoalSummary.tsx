@@ -4,7 +4,7 @@ import { deviceMarks } from '../../device/locale';
 import { useToday } from '../../hooks/today';
 import { formatDay } from '../../rules/days';
 import { needsCheckIn } from '../../rules/forecasts/checkIns';
-import { changesOf } from '../../rules/forecasts/progress';
+import { changeSince } from '../../rules/forecasts/progress';
 import { theme } from '../../theme';
 import type { Goal } from '../../types/forecasts';
 import Badge from '../ui/Badge';
@@ -29,7 +29,7 @@ export default function GoalSummary({ goal }: { goal: Goal }): ReactElement {
         )}
       </Inline>
       {previous && (
-        <Typography>{`Since ${formatDay(previous.calculatedOn)}: ${changesOf(previous, goal, deviceMarks).join(' · ')}`}</Typography>
+        <Typography>{changeSince(previous, goal, deviceMarks)}</Typography>
       )}
     </View>
   );

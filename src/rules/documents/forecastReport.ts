@@ -4,22 +4,17 @@ import type { NumberMarks } from '../../types/locale';
 import type { Day } from '../../types/time';
 import { formatDay } from '../days';
 import { slackOf, suggestionsOf } from '../forecasts/advice';
-import { burnDownOf, changesOf, paceFactsOf } from '../forecasts/progress';
+import { burnDownOf, changeSince, observedPaceOf } from '../forecasts/progress';
 import {
+  cautionsOf,
   figuresOf,
   isLate,
-  notesOf,
   toneOf,
   verdictOf,
 } from '../forecasts/wording';
 import { countOf } from '../text';
 import { fileNameFrom } from './fileNames';
-import {
-  letterheadOf,
-  type Block,
-  type Fact,
-  type OutgoingDocument,
-} from './model';
+import { letterheadOf, type Block, type OutgoingDocument } from './model';
 
 export type ForecastReportOptions = {
   company: CompanyContent;
@@ -27,30 +22,25 @@ export type ForecastReportOptions = {
   today: Day;
 };
 
-function factsOf(goal: Goal, marks: NumberMarks): Fact[] {
+function progressOf(goal: Goal, marks: NumberMarks): Block {
   const previous = goal.log.at(-1);
-  return [
-    { label: 'Worked out on', value: formatDay(goal.calculatedOn) },
-    { label: 'Target date', value: formatDay(goal.targetDate) },
-    ...figuresOf(goal, marks),
-    ...(previous
-      ? [
-          {
-            label: `Since ${formatDay(previous.calculatedOn)}`,
-            value: changesOf(previous, goal, marks).join(' · '),
-          },
-        ]
-      : []),
-    ...paceFactsOf(goal, marks),
+  const lines = [
+    `Worked out on ${formatDay(goal.calculatedOn)}, for a target of ${formatDay(goal.targetDate)}`,
+    previous && changeSince(previous, goal, marks),
+    observedPaceOf(goal, marks)
+      .map(({ label, value }) => `${label}: ${value}`)
+      .join(' · '),
   ];
+  return { kind: 'paragraph', text: lines.filter(Boolean).join('\n') };
 }
 
 function outlookOf(goal: Goal, marks: NumberMarks): Block {
   if (!isLate(goal)) {
     return { kind: 'paragraph', caption: 'Slack', text: slackOf(goal, marks) };
   }
-  const options = suggestionsOf(goal, marks).flatMap(({ action, change }) =>
-    change ? `• ${action}` : [],
+  const options = suggestionsOf(goal, marks).flatMap(
+    ({ action, detail, change }) =>
+      change ? `• ${action} (${detail.toLowerCase()})` : [],
   );
   return {
     kind: 'paragraph',
@@ -63,11 +53,15 @@ function outlookOf(goal: Goal, marks: NumberMarks): Block {
 function sectionOf(goal: Goal, marks: NumberMarks): Block[] {
   return [
     { kind: 'heading', text: goal.title },
-    { kind: 'paragraph', text: verdictOf(goal), tone: toneOf(goal) },
-    { kind: 'facts', facts: factsOf(goal, marks) },
+    {
+      kind: 'paragraph',
+      text: [`${verdictOf(goal)}.`, ...cautionsOf(goal)].join(' '),
+      tone: toneOf(goal),
+    },
+    progressOf(goal, marks),
+    { kind: 'facts', facts: figuresOf(goal, marks) },
     { kind: 'chart', chart: burnDownOf(goal, marks) },
     outlookOf(goal, marks),
-    { kind: 'paragraph', caption: 'Note', text: notesOf(goal).join(' ') },
   ];
 }
 
@@ -77,23 +71,18 @@ export function forecastReport(
   { company, marks, today }: ForecastReportOptions,
 ): OutgoingDocument {
   const only = goals.length === 1 ? goals[0] : undefined;
+  const count = countOf(goals.length, 'goal');
   const late = goals.filter(isLate).length;
-  const summary = {
-    label: countOf(goals.length, 'goal'),
-    value: `${late} late, ${goals.length - late} on time`,
+  const summary: Block = {
+    kind: 'paragraph',
+    text: `${count}: ${late} late, ${goals.length - late} on time.`,
   };
   return {
-    title: 'Goal forecast report',
-    fileName: fileNameFrom(`Forecast ${today} ${only?.title ?? summary.label}`),
+    title: `Forecast report, ${formatDay(today)}`,
+    fileName: fileNameFrom(`Forecast ${today} ${only?.title ?? count}`),
     letterhead: letterheadOf(company),
     blocks: [
-      {
-        kind: 'facts',
-        facts: [
-          { label: 'Report date', value: formatDay(today) },
-          ...(only ? [] : [summary]),
-        ],
-      },
+      ...(only ? [] : [summary]),
       ...goals.flatMap(goal => sectionOf(goal, marks)),
     ],
   };

@@ -50,7 +50,7 @@ export function changesOf(
   previous: Forecast,
   next: Forecast,
   marks: NumberMarks,
-): string[] {
+): string {
   const changes = [
     slipOf(previous, next),
     workChangeOf(
@@ -58,12 +58,20 @@ export function changesOf(
       marks,
     ),
   ];
-  return previous.targetDate === next.targetDate
-    ? changes
-    : [
-        ...changes,
-        `Target moved from ${formatDay(previous.targetDate)} to ${formatDay(next.targetDate)}`,
-      ];
+  if (previous.targetDate !== next.targetDate) {
+    changes.push(
+      `Target moved from ${formatDay(previous.targetDate)} to ${formatDay(next.targetDate)}`,
+    );
+  }
+  return changes.join(' · ');
+}
+
+export function changeSince(
+  previous: Forecast,
+  next: Forecast,
+  marks: NumberMarks,
+): string {
+  return `Since ${formatDay(previous.calculatedOn)}: ${changesOf(previous, next, marks)}`;
 }
 
 /** The earliest forecast in the window, or else the latest before it; at least a week old. */
@@ -79,8 +87,8 @@ function paceBaselineOf(goal: Goal): Forecast | undefined {
   );
 }
 
-/** The assumed pace, the observed one and the date it implies. None until check-ins span a week. */
-export function paceFactsOf(goal: Goal, marks: NumberMarks): Fact[] {
+/** The observed pace and the date it implies. None until check-ins span a week. */
+export function observedPaceOf(goal: Goal, marks: NumberMarks): Fact[] {
   const baseline = paceBaselineOf(goal);
   if (!baseline) {
     return [];
@@ -91,23 +99,17 @@ export function paceFactsOf(goal: Goal, marks: NumberMarks): Fact[] {
   const observed = done.gt(0)
     ? `${formatPace(divide(doneTimesWeek, days, 2).toNumber(), marks)} a week`
     : workChangeOf(done, marks);
-  const paces = [
-    {
-      label: 'Assumed pace',
-      value: `${formatPace(goal.adjustedVelocity, marks)} a week`,
-    },
-    {
-      label: 'Observed pace',
-      value: `${observed} since ${formatDay(baseline.calculatedOn)}`,
-    },
-  ];
+  const pace = {
+    label: 'Observed pace',
+    value: `${observed} since ${formatDay(baseline.calculatedOn)}`,
+  };
   if (isFinished(goal)) {
-    return paces;
+    return [pace];
   }
   const label = 'At that pace';
   if (done.lte(0)) {
     return [
-      ...paces,
+      pace,
       { label, value: 'No date, as the work is not shrinking', tone: 'bad' },
     ];
   }
@@ -120,7 +122,7 @@ export function paceFactsOf(goal: Goal, marks: NumberMarks): Fact[] {
     goal.calculatedOn,
   );
   return [
-    ...paces,
+    pace,
     {
       label,
       value: `Lands ${formatLanding(landing)}`,

@@ -57,9 +57,6 @@ export function verdictOf(calculation: Calculation): string {
   return `Lands ${formatLanding(calculation)}`;
 }
 
-/** One of the six outputs. The caption is its unit, or the word for its colour. */
-export type Figure = Fact & { caption?: string };
-
 const PER_WEEK = 'units a week';
 
 export function formatRequiredVelocity(
@@ -72,7 +69,7 @@ export function formatRequiredVelocity(
   return remainingUnits === 0 ? '0' : formatPace(requiredVelocity, marks);
 }
 
-function varianceFigure(calculation: Calculation): Figure {
+function varianceFigure(calculation: Calculation): Fact {
   const days = Math.abs(calculation.varianceDays);
   const figure = { label: 'Schedule variance', tone: toneOf(calculation) };
   if (days === 0) {
@@ -90,10 +87,11 @@ export function formatMilestones({
   return `${completedMilestones} of ${countOf(totalMilestones, 'milestone')}`;
 }
 
+/** The six outputs. */
 export function figuresOf(
   calculation: Calculation,
   marks: NumberMarks,
-): Figure[] {
+): Fact[] {
   const { completionPct, adjustedVelocity, weeksRemaining, bufferDays } =
     calculation;
   return [
@@ -138,34 +136,42 @@ export function isBorderline(calculation: Calculation): boolean {
   return remainingUnits > 0 && isTooSlow !== isLate(calculation);
 }
 
-function requiredVelocityNote({
-  requiredVelocity,
+function notAchievableNote({
   remainingUnits,
   bufferDays,
 }: Calculation): string {
-  if (requiredVelocity !== null) {
-    return remainingUnits === 0
-      ? 'No work is left.'
-      : 'Compare the required velocity with the adjusted velocity, not the average one.';
-  }
   const cause =
     bufferDays > 0
       ? `the ${bufferDays}-day buffer takes up all the time before the target`
       : 'the target is the day of the forecast';
   return remainingUnits === 0
     ? `No work is left. “Not achievable” shows only because ${cause}.`
-    : `No velocity can be worked out, because ${cause}.`;
+    : `There is no required velocity, because ${cause}.`;
 }
 
-/** What a reader could otherwise get wrong about the six outputs. */
+/** Explains outputs that look wrong or contradict each other. Usually none. */
+export function cautionsOf(calculation: Calculation): string[] {
+  return [
+    ...(isBorderline(calculation)
+      ? [
+          'This is borderline: the weeks are rounded, so the required velocity and the variance disagree. The colour follows the variance.',
+        ]
+      : []),
+    ...(calculation.requiredVelocity === null
+      ? [notAchievableNote(calculation)]
+      : []),
+  ];
+}
+
+/** The cautions, and how to read a required velocity. */
 export function notesOf(calculation: Calculation): string[] {
-  const notes = [requiredVelocityNote(calculation)];
-  return isBorderline(calculation)
+  const cautions = cautionsOf(calculation);
+  return calculation.requiredVelocity !== null && calculation.remainingUnits > 0
     ? [
-        'This is borderline: rounding the weeks decides it, so the required velocity and the variance disagree. The colour follows the variance.',
-        ...notes,
+        ...cautions,
+        'Compare the required velocity with the adjusted one, not with the average you entered.',
       ]
-    : notes;
+    : cautions;
 }
 
 /** The eight inputs, under the Forecaster's labels. */

@@ -9,7 +9,11 @@ import Button from '../../components/ui/Button';
 import Columns from '../../components/ui/Columns';
 import MissingRecord from '../../components/ui/MissingRecord';
 import ScrollScreen from '../../components/ui/ScrollScreen';
-import { useForecastDeletion, useGoal } from '../../hooks/forecasts';
+import {
+  previewReport,
+  useForecastDeletion,
+  useGoal,
+} from '../../hooks/forecasts';
 import { useToday } from '../../hooks/today';
 import type { ForecastInput } from '../../types/forecasts';
 import type { ScreenProps } from '../../types/navigation';
@@ -36,6 +40,11 @@ export default function ForecastDetail({
       isDashboard
       footer={
         <Columns>
+          <Button
+            label="Share report"
+            look="outline"
+            onPress={() => previewReport([goalId])}
+          />
           <Button label="Check in" onPress={checkIn} />
         </Columns>
       }

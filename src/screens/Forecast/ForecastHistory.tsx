@@ -3,6 +3,7 @@ import ForecastRow from '../../components/Forecast/ForecastRow';
 import AddButton from '../../components/ui/AddButton';
 import EmptyState from '../../components/ui/EmptyState';
 import FilterChips from '../../components/ui/FilterChips';
+import IconButton from '../../components/ui/IconButton';
 import ListTools from '../../components/ui/ListTools';
 import NoMatches from '../../components/ui/NoMatches';
 import RecordList from '../../components/ui/RecordList';
@@ -44,10 +45,21 @@ export default function ForecastHistory({
 
   const startForecast = (): void => navigation.navigate('Forecaster');
   const isFiltered = filter.search !== '' || filter.view !== 'all';
-  const hasNone = !isFiltered && list.items?.length === 0;
+  const hasAny = isFiltered || Boolean(list.items?.length);
 
   return (
-    <Screen title="Forecast history">
+    <Screen
+      title="Forecast history"
+      action={
+        hasAny && (
+          <IconButton
+            icon="share-variant"
+            name="Share report"
+            onPress={() => navigation.navigate('ReportGoals')}
+          />
+        )
+      }
+    >
       <ListTools>
         <SearchField
           name="Search forecasts"
@@ -83,9 +95,7 @@ export default function ForecastHistory({
           )
         }
       />
-      {list.items && !hasNone && (
-        <AddButton name="New forecast" onPress={startForecast} />
-      )}
+      {hasAny && <AddButton name="New forecast" onPress={startForecast} />}
     </Screen>
   );
 }

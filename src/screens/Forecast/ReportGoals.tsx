@@ -1,0 +1,86 @@
+import { memo, useCallback, useState, type ReactElement } from 'react';
+import ActionRow from '../../components/ui/ActionRow';
+import Button from '../../components/ui/Button';
+import Footer from '../../components/ui/Footer';
+import ListTools from '../../components/ui/ListTools';
+import NoMatches from '../../components/ui/NoMatches';
+import RecordList from '../../components/ui/RecordList';
+import Screen from '../../components/ui/Screen';
+import SearchField from '../../components/ui/SearchField';
+import Typography from '../../components/ui/Typography';
+import { previewReport, useForecastsLateFirst } from '../../hooks/forecasts';
+import { useToday } from '../../hooks/today';
+import { needsCheckIn } from '../../rules/forecasts/checkIns';
+import { verdictOf } from '../../rules/forecasts/wording';
+import { countOf } from '../../rules/text';
+import type { Forecast } from '../../types/forecasts';
+
+type ChoiceProps = {
+  forecast: Forecast;
+  isTicked: boolean;
+  onToggle: (goalId: string) => void;
+};
+
+const GoalChoice = memo(({ forecast, isTicked, onToggle }: ChoiceProps) => {
+  const age = needsCheckIn(forecast, useToday()) ? ' · Needs a check-in' : '';
+  return (
+    <ActionRow
+      label={forecast.title}
+      hint={verdictOf(forecast) + age}
+      isChecked={isTicked}
+      onPress={() => onToggle(forecast.goalId)}
+    />
+  );
+});
+
+/** Nothing is ticked to begin with, because different clients' goals share the list. */
+export default function ReportGoals(): ReactElement {
+  const [search, setSearch] = useState('');
+  const [ticked, setTicked] = useState<string[]>([]);
+  const list = useForecastsLateFirst(search);
+
+  const toggle = useCallback(
+    (goalId: string) =>
+      setTicked(ids =>
+        ids.includes(goalId)
+          ? ids.filter(id => id !== goalId)
+          : [...ids, goalId],
+      ),
+    [],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: Forecast }) => (
+      <GoalChoice
+        forecast={item}
+        isTicked={ticked.includes(item.goalId)}
+        onToggle={toggle}
+      />
+    ),
+    [ticked, toggle],
+  );
+
+  return (
+    <Screen title="Choose goals">
+      <ListTools>
+        <SearchField name="Search goals" value={search} onChange={setSearch} />
+      </ListTools>
+      <RecordList
+        list={list}
+        renderItem={renderItem}
+        empty={<NoMatches plural="goals" onShowAll={() => setSearch('')} />}
+      />
+      <Footer>
+        <Typography variant="secondary" role="status">
+          {ticked.length === 0
+            ? 'Tick the goals that this sponsor should see.'
+            : `${countOf(ticked.length, 'goal')} ticked`}
+        </Typography>
+        <Button
+          label="Preview report"
+          isDisabled={ticked.length === 0}
+          onPress={() => previewReport(ticked)}
+        />
+      </Footer>
+    </Screen>
+  );
+}
