@@ -69,6 +69,9 @@ export default defineConfig({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 3000,
     // Some React Native libraries publish JSX in .js files.
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' }, checks: { bundlerTimings: false } },
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      checks: { bundlerTimings: false },
+    },
   },
 });
