@@ -69,6 +69,7 @@ const type = {
   strong: face(fonts.contentStrong, 14, colors.body),
   secondary: face(fonts.content, 13, colors.label),
   meta: face(fonts.content, 12, colors.label),
+  tabLabel: face(fonts.content, 11, colors.muted),
 } as const;
 
 export const theme = {

@@ -55,9 +55,9 @@ export default function TabBar({
             >
               <Icon name={icon} size={24} color={color} />
               <Typography
-                variant="meta"
+                variant="tabLabel"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1}
+
                 style={[{ color }, isActive && styles.activeLabel]}
               >
                 {label}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../device/textSize';
 import { theme } from '../../theme';
 import Typography from '../ui/Typography';
 
@@ -17,7 +18,7 @@ export default function MarkedRow({
   subtitle,
   text,
 }: MarkedRowProps): ReactElement {
-  const side = theme.target * useWindowDimensions().fontScale;
+  const side = theme.target * useFontScale();
   return (
     <View accessible style={styles.row}>
       <View style={[styles.disc, { width: side, height: side }]}>

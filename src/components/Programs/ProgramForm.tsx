@@ -118,7 +118,7 @@ export default function ProgramForm({ start, onSaved }: Props): ReactElement {
               : undefined
           }
         />
-        <Columns>
+        <Columns minWidth={140}>
           <FormNumber
             control={control}
             name="priceMin"

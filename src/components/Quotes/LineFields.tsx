@@ -72,7 +72,7 @@ function LineFields({
         kind="paragraphs"
         isShort
       />
-      <Columns>
+      <Columns minWidth={72} shares={[1, 2]}>
         <FormNumber
           control={control}
           name={`lines.${index}.quantity`}

@@ -6,7 +6,6 @@ import { useAnnouncement } from '../../hooks/announcements';
 import { formatMoney } from '../../rules/money';
 import { liveTotals, readLine } from '../../rules/quotes/form';
 import type { PricedLine } from '../../rules/quotes/totals';
-import { theme } from '../../theme';
 import type { TypedQuote } from '../../types/quotes';
 import Inline from '../ui/Inline';
 import Typography from '../ui/Typography';
@@ -40,7 +39,7 @@ export default function LiveTotal({
   useAnnouncement(totals ? `Total ${money(totals.totalCents)}` : problem);
 
   return (
-    <View role="status" aria-label="Total">
+    <View role="status" aria-label="Total" style={styles.line}>
       <Inline spread>
         <Inline>
           <Typography variant="rowTitle">Total</Typography>
@@ -51,15 +50,14 @@ export default function LiveTotal({
         {totals ? (
           <Typography variant="title">{money(totals.totalCents)}</Typography>
         ) : (
-          <Typography tone="bad" style={styles.problem}>
-            {problem}
-          </Typography>
+          <Typography tone="bad">{problem}</Typography>
         )}
       </Inline>
     </View>
   );
 }
 
+// The footer keeps its height when a problem takes the total's place.
 const styles = StyleSheet.create({
-  problem: { lineHeight: theme.type.title.lineHeight },
+  line: { minHeight: 26, justifyContent: 'center' },
 });

@@ -44,7 +44,7 @@ export default function QuoteListHeader({
             {Object.entries(listed.centsByCurrency).map(
               ([currency, cents], index) => (
                 <Typography key={currency} variant="strong">
-                  {(index > 0 ? '+ ' : '') +
+                  {(index > 0 ? '+\u00A0' : '') +
                     formatMoney(cents, currency, deviceMarks)}
                 </Typography>
               ),

@@ -4,23 +4,37 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useFontScale } from '../../device/textSize';
 import { theme } from '../../theme';
 
-type Props = { children: ReactNode; minWidth?: number };
+type Props = {
+  children: ReactNode;
+  minWidth?: number;
+  /** Each column's share of the row, where they are not equal. */
+  shares?: number[];
+};
 
-/** Equal columns for buttons, short fields or tiles. They stack when the text is too large to share a row. */
+/** Columns for buttons, short fields or tiles. They stack when the text is too large to share a row. */
 export default function Columns({
   children,
   minWidth = 112,
+  shares,
 }: Props): ReactElement {
-  const flexBasis = minWidth * useWindowDimensions().fontScale;
+  const width = minWidth * useFontScale();
+  const sized = (share: number): ViewStyle => ({
+    flexGrow: share,
+    flexBasis: share * width,
+  });
   return (
     <View style={styles.row}>
       {Children.toArray(children)
         .filter(isValidElement)
-        .map(child => (
-          <View key={child.key} style={[styles.column, { flexBasis }]}>
+        .map((child, index) => (
+          <View
+            key={child.key}
+            style={[styles.column, sized(shares?.[index] ?? 1)]}
+          >
             {child}
           </View>
         ))}
@@ -30,5 +44,5 @@ export default function Columns({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.md },
-  column: { flexGrow: 1, flexShrink: 1 },
+  column: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { atUserSize } from '../../device/textSize';
 import { formatDay, isDay, LAST_DAY } from '../../rules/days';
 import { theme } from '../../theme';
 import type { DayProps } from './dayProps';
@@ -59,7 +60,7 @@ const shownInput = {
   borderRadius: theme.radius.control,
   background: theme.colors.surface,
   color: theme.colors.body,
-  font: `${theme.type.subtitle.fontSize}px ${theme.fonts.content}`,
+  font: `${atUserSize(theme.type.subtitle.fontSize)}px ${theme.fonts.content}`,
 } as const;
 
 const hiddenInput = { ...shownInput, opacity: 0 };

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useFontScale } from '../../device/textSize';
 import { theme, type Tone } from '../../theme';
 import Typography from './Typography';
 
@@ -7,7 +8,7 @@ type Props = { label: string; value: string; tone?: Tone };
 
 /** A label column and its value, for detail screens. */
 export default function Fact({ label, value, tone }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View accessible style={styles.row}>
       <Typography variant="label" style={{ width: 100 * fontScale }}>

@@ -1,11 +1,13 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { useFontScale } from '../../device/textSize';
 import DiscardGuard, { type DiscardGuardProps } from './DiscardGuard';
 import Footer from './Footer';
 import { pageStyles } from './pageStyles';
@@ -13,6 +15,9 @@ import Screen, { type ScreenFrame } from './Screen';
 
 /** Keeps the error under the focused field in sight too. */
 const ROOM_BELOW_FIELD = 48;
+
+/** On a lower window, a footer above the keyboard would leave no room for the field. */
+const HEIGHT_FOR_BOTH = 640;
 
 type Props<Values extends FieldValues> = ScreenFrame &
   DiscardGuardProps<Values> & {
@@ -32,12 +37,14 @@ export default function FormScreen<Values extends FieldValues>({
 }: Props<Values>): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   const tabBarHeight = useBottomTabBarHeight();
+  const ridesKeyboard =
+    useWindowDimensions().height / useFontScale() >= HEIGHT_FOR_BOTH;
   return (
     <Screen {...frame}>
       <DiscardGuard form={form} startsUnsaved={startsUnsaved} />
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + ROOM_BELOW_FIELD}
+        bottomOffset={(ridesKeyboard ? footerHeight : 0) + ROOM_BELOW_FIELD}
         extraKeyboardSpace={-tabBarHeight}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.content}
@@ -45,6 +52,7 @@ export default function FormScreen<Values extends FieldValues>({
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView
+        enabled={ridesKeyboard}
         offset={{ opened: tabBarHeight }}
         onLayout={({ nativeEvent }) =>
           setFooterHeight(nativeEvent.layout.height)

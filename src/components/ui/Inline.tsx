@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    maxWidth: '100%',
     alignItems: 'center',
     columnGap: theme.space.sm,
     rowGap: theme.space.xs,

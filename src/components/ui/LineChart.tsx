@@ -1,10 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type GestureResponderEvent,
-} from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Line, Path, Text } from 'react-native-svg';
 import {
   layOutChart,
@@ -14,6 +9,7 @@ import {
   type Pen,
   type PlacedPoint,
 } from '../../rules/charts/layout';
+import { useFontScale } from '../../device/textSize';
 import type { Chart } from '../../rules/charts/model';
 import { describeChart, describePoint } from '../../rules/charts/wording';
 import { theme } from '../../theme';
@@ -71,8 +67,7 @@ export default function LineChart({
   chart,
   height = 200,
 }: Props): ReactElement {
-  const fontSize =
-    LABEL_SIZE * Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
+  const fontSize = LABEL_SIZE * Math.min(useFontScale(), LARGEST_FONT_SCALE);
   const [width, setWidth] = useState(0);
   const [touched, setTouched] = useState<PlacedPoint>();
   const description = useMemo(() => describeChart(chart), [chart]);

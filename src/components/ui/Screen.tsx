@@ -74,8 +74,7 @@ const styles = StyleSheet.create({
   },
   side: {
     flexGrow: 1,
-    flexBasis: 0,
-    minWidth: theme.target,
+    minWidth: 62,
     flexDirection: 'row',
   },
   end: { justifyContent: 'flex-end' },

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { atUserSize } from '../../device/textSize';
 import { theme } from '../../theme';
 
 const { fontFamily, color } = theme.type.body;
@@ -22,7 +23,7 @@ export const fieldStyles = StyleSheet.create({
   input: {
     fontFamily,
     color,
-    fontSize: theme.type.subtitle.fontSize,
+    fontSize: atUserSize(theme.type.subtitle.fontSize),
     outlineWidth: 0,
   },
   focused: {

@@ -65,8 +65,8 @@ export default function QuoteDetail({
       : '';
     if (
       await confirm({
-        title: `Delete ${quote.number}?`,
-        message: `Its lines and its log go with it. This cannot be undone.${reuse}`,
+        title: 'Delete this quote?',
+        message: `${quote.number} goes, with its lines and its log. This cannot be undone.${reuse}`,
       })
     ) {
       deletion.run(quote.id, navigation.goBack);
