@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from './support/app';
 import { chooseBackup, downloadBy } from './support/backups';
-import { createQuote, startEmptyQuote } from './support/quotes';
+import { createQuote, startEmptyQuote, startQuoteFrom } from './support/quotes';
 
 const FIRST_RELEASE = readFileSync(
   '__tests__/fixtures/version-1/backup.json',
@@ -89,6 +89,23 @@ test('no open form, search or old list survives a restore, and lapsed quotes exp
   await expect(app.field('Search quotes')).toHaveValue('');
   await expect(app.row('Q-2027')).toHaveText([/Expired/, /Expired/]);
   await expect(app.text(/Half typed|Later Ltd/)).toHaveCount(0);
+});
+
+test('a quote left half typed is in the backup, and is offered again after a restore', async ({
+  app,
+  page,
+}) => {
+  await startQuoteFrom(app);
+  await app.fill({ Company: 'Half typed', Quantity: '1,2,' });
+  await page.clock.runFor(1000);
+  await openSettings(app);
+  const { text } = await downloadBy(app, 'Back up');
+  await restore(app, text);
+
+  await app.openTab('Quotes');
+  await app.tap('Resume');
+  await expect(app.field('Company')).toHaveValue('Half typed');
+  await expect(app.field('Quantity')).toHaveValue('1,2,');
 });
 
 test('a bad file is refused with its cause, and changes nothing', async ({

@@ -173,6 +173,7 @@ describe('when each statement fails in turn, nothing changes', () => {
 });
 
 describe('on a full disk', () => {
+  // Stops the file from growing, which gives a full disk's error. The journal still has room.
   function fillDisk(database) {
     database.exec('VACUUM');
     database.pragma('max_page_count = 1');
@@ -225,7 +226,7 @@ describe('on a full disk', () => {
     expect(allRows(database)).toEqual(before);
   });
 
-  test('the user can still back up, and delete to make room', async () => {
+  test('a backup and a delete need no new page', async () => {
     const { database } = await openUsedWorkspace();
     fillDisk(database);
     expect(JSON.parse(await backupText()).quotes).toHaveLength(3);
