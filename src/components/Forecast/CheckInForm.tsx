@@ -97,6 +97,8 @@ export default function CheckInForm({
   );
   const form = useGoalForm(firstValues);
   const checkIn = useCheckIn({ id, goalId: goal.goalId });
+  // The fields that are seldom changed follow the first two, so that the form opens at once.
+  const isFilledIn = useDeferredValue(true, false);
   const needsTarget = firstValues.targetDate === '';
   const then = `on ${formatDay(goal.calculatedOn)}.`;
 
@@ -143,11 +145,15 @@ export default function CheckInForm({
           </>
         )}
       </Group>
-      <GoalFields
-        form={form}
-        except={needsTarget ? ASKED_FIRST_WITH_TARGET : ASKED_FIRST}
-      />
-      <LiveOutlook form={form} />
+      {isFilledIn && (
+        <>
+          <GoalFields
+            form={form}
+            except={needsTarget ? ASKED_FIRST_WITH_TARGET : ASKED_FIRST}
+          />
+          <LiveOutlook form={form} />
+        </>
+      )}
     </FormScreen>
   );
 }

@@ -27,7 +27,7 @@ export function formatUnits(units: BigSource, marks: NumberMarks): string {
   return `${formatNumber(units, marks)} ${Big(units).eq(1) ? 'unit' : 'units'}`;
 }
 
-export function formatSigned(value: number, marks: NumberMarks): string {
+function formatSigned(value: number, marks: NumberMarks): string {
   return (value > 0 ? '+' : '') + formatNumber(value, marks);
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import GoalLog from '../../components/Forecast/GoalLog';
 import GoalSummary from '../../components/Forecast/GoalSummary';
 import Outlook from '../../components/Forecast/Outlook';
@@ -27,6 +27,8 @@ export default function ForecastDetail({
   const goal = useGoal(goalId);
   const today = useToday();
   const askToDelete = useForecastDeletion();
+  // What lies below the first screenful follows it, so that the screen opens at once.
+  const isFilledIn = useDeferredValue(Boolean(goal), false);
   if (!goal) {
     return <MissingRecord title="Forecast" noun="forecast" record={goal} />;
   }
@@ -51,19 +53,23 @@ export default function ForecastDetail({
     >
       <GoalSummary goal={goal} />
       <ResultCard calculation={goal} />
-      <ProgressCard goal={goal} />
-      <Outlook
-        calculation={goal}
-        onApply={goal.calculatedOn >= today ? checkIn : undefined}
-      />
-      <SavedInputs calculation={goal} />
-      <GoalLog goal={goal} />
-      <Button
-        label="Delete"
-        look="dangerOutline"
-        icon="trash-can-outline"
-        onPress={() => askToDelete(goal, navigation.goBack)}
-      />
+      {isFilledIn && (
+        <>
+          <ProgressCard goal={goal} />
+          <Outlook
+            calculation={goal}
+            onApply={goal.calculatedOn >= today ? checkIn : undefined}
+          />
+          <SavedInputs calculation={goal} />
+          <GoalLog goal={goal} />
+          <Button
+            label="Delete"
+            look="dangerOutline"
+            icon="trash-can-outline"
+            onPress={() => askToDelete(goal, navigation.goBack)}
+          />
+        </>
+      )}
     </ScrollScreen>
   );
 }
