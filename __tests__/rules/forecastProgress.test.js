@@ -3,6 +3,7 @@ import { describeChart } from '../../src/rules/charts/wording';
 import { daysAfter } from '../../src/rules/days';
 import { forecastReport } from '../../src/rules/documents/forecastReport';
 import { plainTextOf } from '../../src/rules/documents/plainText';
+import { leadOf } from '../../src/rules/forecasts/advice';
 import { calculateForecast } from '../../src/rules/forecasts/formula';
 import {
   burnDownOf,
@@ -29,15 +30,15 @@ const pace = (...checkIns) =>
 test.each([
   [
     [7, 58],
-    ['Slipped 6 days', '2 units done'],
+    ['Slipped 6 days', 'Work fell by 2 units'],
   ],
   [
     [7, 48],
-    ['Forecast date held', '12 units done'],
+    ['Forecast date held', 'Work fell by 12 units'],
   ],
   [
     [7, 36],
-    ['Gained 7 days', '24 units done'],
+    ['Gained 7 days', 'Work fell by 24 units'],
   ],
   [
     [0, 60.3],
@@ -129,12 +130,12 @@ test('a report dates the figures of each goal, and says what a late one would ta
   const report = forecastReport([late, goalAfter()], {
     company: COMPANY,
     marks: US_MARKS,
-    today: '2027-03-10',
+    today: '2027-03-08',
   });
   const text = plainTextOf(report);
-  expect(report.fileName).toBe('Forecast-2027-03-10-2-goals');
+  expect(report.fileName).toBe('Forecast-2027-03-08-2-goals');
   expect(text).toMatch(
-    'Forecast report, 10 Mar 2027\n\n2 goals: 1 late, 1 on time',
+    'Forecast report, 8 Mar 2027\n\n2 goals: 1 late, 1 on time',
   );
   expect(text).toMatch(
     'Hire leads\n\nLands 19 Apr 2027, 7 days late.\n\nWorked out on 8 Mar 2027',
@@ -143,4 +144,61 @@ test('a report dates the figures of each goal, and says what a late one would ta
   expect(text).toMatch(
     'Launch the academy\n\nLands 12 Apr 2027, 14 days early.\n\nWorked out on 1 Mar 2027',
   );
+});
+
+describe('a report', () => {
+  const reportOn = (today, ...goals) =>
+    plainTextOf(
+      forecastReport(goals, { company: COMPANY, marks: US_MARKS, today }),
+    );
+  const finishedInBuffer = goalAfter([52, 0, { title: 'Hire leads' }]);
+
+  test('says that finished work is finished, though its buffer passes the target', () => {
+    const text = reportOn('2027-05-20', finishedInBuffer);
+    expect(text).toMatch('Hire leads\n\nThe work was finished by 22 Apr 2027.');
+    expect(text).toMatch('only because the 7-day buffer');
+    expect(text).not.toMatch(/Move the target|has passed/);
+    expect(leadOf(finishedInBuffer)).toMatch('Set the buffer to 0');
+  });
+
+  test.each([
+    ['2027-03-08', '2027-04-26', 'Lands 12 Apr 2027, 14 days early.', true],
+    [
+      '2027-03-09',
+      '2027-04-26',
+      'Not updated since 1 Mar 2027. The forecast then was 12 Apr 2027, 14 days early.',
+      false,
+    ],
+    ['2027-03-03', '2027-03-03', 'Lands 12 Apr 2027, 40 days late.', true],
+    [
+      '2027-03-04',
+      '2027-03-03',
+      'Not updated since 1 Mar 2027, and the target has passed.',
+      false,
+    ],
+  ])(
+    'on %s, for a target of %s, leads with "%s"',
+    (today, targetDate, headline, hasAdvice) => {
+      const text = reportOn(today, goalAfter([0, 60, { targetDate }]));
+      expect(text).toMatch(`Launch the academy\n\n${headline}`);
+      expect(text.includes('as of 1 Mar 2027')).toBe(hasAdvice);
+      expect(text).not.toMatch('Compare the required');
+    },
+  );
+
+  test('opens with where each goal stands', () => {
+    const oldAndLate = goalAfter([0, 600, { title: 'Merger' }]);
+    expect(
+      reportOn('2027-04-22', oldAndLate, finishedInBuffer, goalAfter()),
+    ).toMatch(
+      '3 goals: 1 late, 1 not up to date, 1 finished.\n• Merger: late\n• Hire leads: finished\n• Launch the academy: not up to date',
+    );
+  });
+
+  test('leaves out a figure that was corrected the same day', () => {
+    expect(reportOn('2027-03-08', goalAfter([7, 4], [7, 48]))).toMatch(
+      'Since 1 Mar 2027: Forecast date held · Work fell by 12 units',
+    );
+    expect(reportOn('2027-03-01', goalAfter([0, 6]))).not.toMatch('Since');
+  });
 });

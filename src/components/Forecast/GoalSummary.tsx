@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { deviceMarks } from '../../device/locale';
 import { useToday } from '../../hooks/today';
 import { formatDay } from '../../rules/days';
-import { needsCheckIn } from '../../rules/forecasts/checkIns';
-import { changeSince } from '../../rules/forecasts/progress';
+import { hasTargetPassed, needsCheckIn } from '../../rules/forecasts/checkIns';
+import { changeSince, earlierForecastOf } from '../../rules/forecasts/progress';
 import { theme } from '../../theme';
 import type { Goal } from '../../types/forecasts';
 import Badge from '../ui/Badge';
@@ -15,7 +15,7 @@ import Typography from '../ui/Typography';
 /** The title, how old the figures are, and what the last check-in changed. */
 export default function GoalSummary({ goal }: { goal: Goal }): ReactElement {
   const today = useToday();
-  const previous = goal.log.at(-1);
+  const previous = earlierForecastOf(goal) ?? goal.log.at(-1);
   return (
     <View style={styles.summary}>
       <Typography variant="display">{goal.title}</Typography>
@@ -26,6 +26,9 @@ export default function GoalSummary({ goal }: { goal: Goal }): ReactElement {
         />
         {needsCheckIn(goal, today) && (
           <Badge label="Needs a check-in" tone="caution" />
+        )}
+        {hasTargetPassed(goal, today) && (
+          <Badge label="Target has passed" tone="bad" />
         )}
       </Inline>
       {previous && (

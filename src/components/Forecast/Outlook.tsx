@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { deviceMarks } from '../../device/locale';
 import { formatDay } from '../../rules/days';
 import {
+  leadOf,
   scenariosOf,
   slackOf,
   suggestionsOf,
@@ -29,15 +30,11 @@ type Props = {
 
 function Levers({ calculation, onApply }: Props): ReactElement {
   const suggestions = suggestionsOf(calculation, deviceMarks);
-  const lead =
-    suggestions.length > 1
-      ? 'Any one change lands on time.'
-      : 'No days are left for work, so only a new date helps.';
   return (
     <Card title="What would it take?">
       <Typography variant="secondary">
         {onApply
-          ? `${lead} Tap to apply.`
+          ? `${leadOf(calculation)} Tap to apply.`
           : `As of ${formatDay(calculation.calculatedOn)}. Check in for today’s suggestions.`}
       </Typography>
       {suggestions.map(({ input, action, detail, change }) =>

@@ -80,6 +80,16 @@ export function suggestionsOf(
   }));
 }
 
+/** For a late goal: what its suggestions can do. */
+export function leadOf(calculation: Calculation): string {
+  if (isFinished(calculation)) {
+    return 'The work is done, and only the buffer runs past the target. Set the buffer to 0, or move the target.';
+  }
+  return calculation.requiredVelocity === null
+    ? 'No days are left for work, so a faster pace cannot help.'
+    : 'Any one change lands on time.';
+}
+
 /** For a goal that is on time. */
 export function slackOf(calculation: Calculation, marks: NumberMarks): string {
   const { varianceDays, weeklyVelocity } = calculation;

@@ -12,6 +12,11 @@ export function isFinished({ remainingUnits }: Calculation): boolean {
   return remainingUnits === 0;
 }
 
+/** The target went by while the last figures still had work left. */
+export function hasTargetPassed(forecast: Calculation, today: Day): boolean {
+  return !isFinished(forecast) && forecast.targetDate < today;
+}
+
 export function needsCheckIn(forecast: Calculation, today: Day): boolean {
   return !isFinished(forecast) && forecast.calculatedOn < checkInCutoff(today);
 }

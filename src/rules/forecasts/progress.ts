@@ -28,6 +28,13 @@ function dailyForecastsOf(goal: Goal): Forecast[] {
   );
 }
 
+/** The last forecast of an earlier day, so that a corrected slip of the thumb is no change. */
+export function earlierForecastOf(goal: Goal): Forecast | undefined {
+  return dailyForecastsOf(goal)
+    .filter(({ calculatedOn }) => calculatedOn < goal.calculatedOn)
+    .at(-1);
+}
+
 /** "Slipped 6 days" */
 export function slipOf(previous: Calculation, next: Calculation): string {
   const days = daysBetween(previous.forecastDate, next.forecastDate);
@@ -40,9 +47,8 @@ function workChangeOf(done: Big, marks: NumberMarks): string {
   if (done.eq(0)) {
     return 'Work stood still';
   }
-  return done.gt(0)
-    ? `${formatUnits(done, marks)} done`
-    : `Work grew by ${formatUnits(done.abs(), marks)}`;
+  // Not "done": the work may have been cut.
+  return `Work ${done.gt(0) ? 'fell' : 'grew'} by ${formatUnits(done.abs(), marks)}`;
 }
 
 /** What a check-in changed, the forecast date first. */

@@ -154,7 +154,7 @@ export function cautionsOf(calculation: Calculation): string[] {
   return [
     ...(isBorderline(calculation)
       ? [
-          'This is borderline: the weeks are rounded, so the required velocity and the variance disagree. The colour follows the variance.',
+          'This is borderline: the weeks are rounded, so the required velocity and the variance disagree. The verdict follows the variance.',
         ]
       : []),
     ...(calculation.requiredVelocity === null
