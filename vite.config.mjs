@@ -33,7 +33,7 @@ function worklets() {
   };
 }
 
-/** Lists the code that loads on first use, for `main.tsx` to cache when idle. */
+/** Lists the code that loads on first use, for `main.ts` to cache when idle. */
 function laterCode() {
   return {
     name: 'later-code',
@@ -47,6 +47,7 @@ function laterCode() {
   };
 }
 
+const checks = { bundlerTimings: false };
 const extensions = ['.tsx', '.ts', '.mjs', '.js'];
 
 export default defineConfig({
@@ -61,7 +62,7 @@ export default defineConfig({
       '.json',
     ],
   },
-  worker: { format: 'es' },
+  worker: { format: 'es', rolldownOptions: { checks } },
   build: {
     outDir: '../dist',
     emptyOutDir: true,
@@ -71,7 +72,7 @@ export default defineConfig({
     // Some React Native libraries publish JSX in .js files.
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
-      checks: { bundlerTimings: false },
+      checks,
     },
   },
 });

@@ -61,3 +61,13 @@ textarea:focus {
     box-shadow: 0 0 0 1px #e5e7eb;
   }
 }
+
+/*
+ * The navigators hide a covered screen with `display: none`, which throws its
+ * layout away and tells its list that it has no size. This keeps both.
+ */
+main [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none !important;
+}

@@ -6,7 +6,6 @@ import {
   type DefaultValues,
   type FieldErrors,
   type FieldValues,
-  type Mode,
   type Resolver,
   type ResolverResult,
   type UseFormReturn,
@@ -20,7 +19,13 @@ import { showToast } from './toasts';
 export type CheckedForm<Values extends FieldValues> = UseFormReturn<Values> & {
   /** Set this once the values are stored, and leaving no longer asks. */
   isSettled: RefObject<boolean>;
+  /** Hands over the values if they pass, and otherwise shows their problems. */
+  submit: (onValid: (values: Values) => void) => void;
 };
+
+export function formContextNow(): FormContext {
+  return { marks: deviceMarks, today: readClock().today };
+}
 
 /** The resolver's own order is not the form's, and the first error is the one reported. */
 function inFieldOrder<Values extends FieldValues>(
@@ -46,10 +51,7 @@ function resolverFor<Values extends FieldValues>(
     raw: true,
   }) as Resolver<Values>;
   return (values, _, options) => {
-    const context: FormContext = {
-      marks: deviceMarks,
-      today: readClock().today,
-    };
+    const context = formContextNow();
     const [name, ...others] = options.names ?? [];
     if (name === undefined || others.length > 0) {
       return Promise.resolve(checkAll(values, context, options)).then(result =>
@@ -79,16 +81,26 @@ function resolverFor<Values extends FieldValues>(
 export function useCheckedForm<Values extends FieldValues>(
   schema: AnyObjectSchema,
   firstValues: Values,
-  mode: Mode = 'onTouched',
 ): CheckedForm<Values> {
   const resolver = useMemo(() => resolverFor<Values>(schema), [schema]);
   const [isSettled] = useState({ current: false });
   const form = useForm<Values>({
     resolver,
-    mode,
+    mode: 'onTouched',
     defaultValues: firstValues as DefaultValues<Values>,
   });
-  return Object.assign(form, { isSettled });
+  const submit: CheckedForm<Values>['submit'] = onValid => {
+    const values = form.getValues();
+    // `handleSubmit` renders every field twice, which only problems are worth.
+    if (
+      schema.isValidSync(values, { context: formContextNow(), strict: true })
+    ) {
+      onValid(values);
+    } else {
+      void form.handleSubmit(onValid, reportInvalidForm)();
+    }
+  };
+  return Object.assign(form, { isSettled, submit });
 }
 
 function firstProblem(errors: unknown): string | undefined {

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 /** The first part of every query key. A write names the topics that it makes stale. */
 export type Topic =
@@ -9,6 +9,9 @@ export type Topic =
   | 'inquiries'
   | 'remembered'
   | 'momentum';
+
+// The default, a timer, can cost a result one more frame.
+notifyManager.setScheduler(deliver => Promise.resolve().then(deliver));
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -32,6 +32,7 @@ import type {
 } from '../types/quotes';
 import type { Day } from '../types/time';
 import { choose, openSheet } from './openSheet';
+import { queryClient } from './queryClient';
 import { usePagedList, useRead, type PagedList } from './reads';
 import { useToday } from './today';
 import { useWrite, type Write } from './writes';
@@ -63,6 +64,14 @@ export function useQuote(id: string | undefined): Quote | null | undefined {
     ['quotes', 'one', id],
     id === undefined ? skipToken : () => getQuote(id),
   );
+}
+
+/** Reads a quote ahead of its screen, which then opens whole in one render. */
+export function preloadQuote(id: string): Promise<void> {
+  return queryClient.prefetchQuery({
+    queryKey: keyOf({ id }),
+    queryFn: () => getQuote(id),
+  });
 }
 
 export function useClients(search: string): Client[] | undefined {

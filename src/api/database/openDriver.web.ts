@@ -15,7 +15,6 @@ function startWorker(): Worker {
   });
 }
 
-// Started at once, so that SQLite loads while the first screen does.
 let worker = startWorker();
 let holdsLock = false;
 let driver: SqlDriver | undefined;
@@ -53,7 +52,13 @@ async function openInWorker(attemptsLeft: number): Promise<SqlDriver> {
   }
 }
 
-export const openDriver: OpenDriver = async () => {
+const tryToOpen: OpenDriver = async () => {
   holdsLock ||= await holdLockUntilClosed();
   return holdsLock ? (driver ??= await openInWorker(ATTEMPTS)) : 'in-use';
 };
+
+// Begun at once, so that SQLite opens while the app's own code is loading.
+const earlyAttempts = [tryToOpen()];
+earlyAttempts[0]?.catch(() => {});
+
+export const openDriver: OpenDriver = () => earlyAttempts.pop() ?? tryToOpen();

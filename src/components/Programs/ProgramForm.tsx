@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { CATEGORY_OPTIONS } from '../../constants/labels';
 import { deviceMarks } from '../../device/locale';
-import { reportInvalidForm, useCheckedForm } from '../../hooks/forms';
+import { useCheckedForm } from '../../hooks/forms';
 import {
   useQuoteCountOf,
   useSaveProgram,
@@ -40,12 +40,13 @@ export default function ProgramForm({ start, onSaved }: Props): ReactElement {
   const save = useSaveProgram(start.id);
   const prices = priceRangeRules(currency);
 
-  const submit = form.handleSubmit(typed => {
-    save.run(programInputOf(typed, deviceMarks), () => {
-      form.isSettled.current = true;
-      onSaved();
+  const submit = (): void =>
+    form.submit(typed => {
+      save.run(programInputOf(typed, deviceMarks), () => {
+        form.isSettled.current = true;
+        onSaved();
+      });
     });
-  }, reportInvalidForm);
 
   function changeCurrency(next: string): void {
     form.setValue('currency', next, { shouldDirty: true });

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { deviceMarks } from '../../device/locale';
-import { reportInvalidForm, useCheckedForm } from '../../hooks/forms';
+import { useCheckedForm } from '../../hooks/forms';
 import type { QuoteFormStart } from '../../hooks/quoteFormStart';
 import { useSaveQuote } from '../../hooks/quotes';
 import { useKeptWhileTyping } from '../../hooks/unfinishedQuotes';
@@ -32,12 +32,13 @@ export default function QuoteForm({
   const save = useSaveQuote(start.id, stored);
   useKeptWhileTyping(form, start);
 
-  const submit = form.handleSubmit(typed => {
-    save.run(quoteInputOf(typed, deviceMarks), () => {
-      form.isSettled.current = true;
-      onSaved();
+  const submit = (): void =>
+    form.submit(typed => {
+      save.run(quoteInputOf(typed, deviceMarks), () => {
+        form.isSettled.current = true;
+        onSaved();
+      });
     });
-  }, reportInvalidForm);
 
   return (
     <FormScreen

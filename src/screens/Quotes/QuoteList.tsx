@@ -10,7 +10,11 @@ import RecordList from '../../components/ui/RecordList';
 import Screen from '../../components/ui/Screen';
 import SearchField from '../../components/ui/SearchField';
 import { STATUS_LABELS } from '../../constants/labels';
-import { useQuoteList, useQuoteTallies } from '../../hooks/quotes';
+import {
+  preloadQuote,
+  useQuoteList,
+  useQuoteTallies,
+} from '../../hooks/quotes';
 import { clearFilter, useQuoteFilter } from '../../hooks/viewChoices';
 import type { ScreenProps } from '../../types/navigation';
 import {
@@ -33,7 +37,10 @@ export default function QuoteList({
   const show = (view: QuoteView): void => useQuoteFilter.setState({ view });
 
   const open = useCallback(
-    (quoteId: string) => navigation.navigate('QuoteDetail', { quoteId }),
+    async (quoteId: string) => {
+      await preloadQuote(quoteId);
+      navigation.navigate('QuoteDetail', { quoteId });
+    },
     [navigation],
   );
   const renderItem = useCallback(

@@ -1,14 +1,13 @@
-import { createRoot } from 'react-dom/client';
-import { enableScreens } from 'react-native-screens';
-import App from '../App';
+// The database gets a head start on the much larger app.
+import '../src/api/database/openDriver';
 
-// Takes the inactive tabs out of the page, as a phone does.
-enableScreens();
+void import('./showApp');
+
+// Fonts would otherwise load after the first layout, and force a second.
+document.fonts.forEach(font => font.load());
 
 // Asks the browser not to evict the database when space runs low.
 void navigator.storage?.persist();
-
-createRoot(document.getElementById('root')!).render(<App />);
 
 // Well after start-up, caches the PDF writer without running it, so that an open
 // page can still make a PDF once its server is gone.
