@@ -13,6 +13,7 @@ import ErrorBoundary from './src/components/ui/ErrorBoundary';
 import ToastHost from './src/components/ui/ToastHost';
 import { useOpenSheets } from './src/hooks/openSheet';
 import { queryClient } from './src/hooks/queryClient';
+import { catchUpShownScreen } from './src/hooks/reads';
 import { startWorkspace, useStartedWorkspace } from './src/hooks/workspace';
 import TabNavigator from './src/navigators/TabNavigator';
 import WorkspaceProblem from './src/screens/WorkspaceProblem';
@@ -45,7 +46,11 @@ function Workspace(): ReactElement | null {
   }
   return (
     <ErrorBoundary fallback={showProblem}>
-      <NavigationContainer theme={NAVIGATION_THEME} documentTitle={FIXED_TITLE}>
+      <NavigationContainer
+        theme={NAVIGATION_THEME}
+        documentTitle={FIXED_TITLE}
+        onStateChange={catchUpShownScreen}
+      >
         <SheetProvider>
           <TabNavigator />
         </SheetProvider>

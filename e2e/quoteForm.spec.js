@@ -177,3 +177,46 @@ test.describe('on a German device', () => {
     await expect(app.text(/^Price changed/)).toBeHidden();
   });
 });
+
+test('Edit carries on from an unfinished edit', async ({ app, page }) => {
+  await createQuote(app);
+  await app.tap('Edit');
+  await app.fill({ Notes: 'Call on Friday' });
+  await page.waitForTimeout(1500);
+  await app.launch();
+  await app.openTab('Quotes');
+  await app.row('Acme').click();
+  await app.tap('Edit');
+  await expect(app.field('Notes')).toHaveValue('Call on Friday');
+});
+
+test('the first problem is named with its line, and a blank line is dropped', async ({
+  app,
+}) => {
+  await startQuoteFrom(app);
+  await app.fill({ Company: 'Acme' });
+  await app.tap('Add line');
+  await app.tap('Add line');
+  await app.fill({ Quantity: '0', 'Unit price': 'x' }, app.group('Line 3'));
+  await app.tap('Save');
+  await expect(app.alert('Check the form')).toContainText(
+    'Line 3: Description is required.',
+  );
+  await app.tap('Remove line 3');
+  await saveQuote(app);
+  await app.tap('Edit');
+  await expect(app.field('Description')).toHaveCount(1);
+});
+
+test('a line that is put back is in the new currency, and shows its problem', async ({
+  app,
+}) => {
+  await startEmptyQuote(app);
+  await pickCurrency(app, 'BHD');
+  await app.fill({ Quantity: '1.5', 'Unit price': '2000' });
+  await app.tap('Remove line 1');
+  await pickCurrency(app, 'EUR');
+  await app.tap('Put back');
+  await expect(app.field('Unit price')).toHaveValue('2,000.00');
+  await expect(app.alert('whole number')).toBeVisible();
+});

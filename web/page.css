@@ -66,7 +66,7 @@ textarea:focus {
  * The navigators hide a covered screen with `display: none`, which throws its
  * layout away and tells its list that it has no size. This keeps both.
  */
-main [aria-hidden='true'][style*='display: none'] {
+main [style*='display: none'] {
   display: flex !important;
   content-visibility: hidden;
   pointer-events: none !important;

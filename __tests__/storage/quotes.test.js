@@ -160,6 +160,17 @@ describe('status', () => {
     ]);
   });
 
+  test('a quote is dated afresh when its price changes or it returns to draft', async () => {
+    await save('a');
+    await moveTo('a', 'sent');
+    const dates = [
+      await save('a', { notes: 'Only a note' }, on('2027-03-02')),
+      await save('a', { discountPct: 5 }, on('2027-03-03')),
+      await changeQuoteStatus({ id: 'a', status: 'draft' }, on('2027-03-04')),
+    ].map(({ issuedOn }) => issuedOn);
+    expect(dates).toEqual(['2027-03-01', '2027-03-03', '2027-03-04']);
+  });
+
   test('a draft cannot jump to approved', async () => {
     await save('a');
     await expect(moveTo('a', 'approved')).rejects.toThrow(
@@ -225,6 +236,7 @@ describe('lists', () => {
     ['Ёлка', 'елка', 'ЁЛК'],
     ['O’Neil', "o'neil", 'o’n'],
     ['100% a_b', '%', '_'],
+    ['Birch & Vale', 'Birch&Vale', '#0002'],
     ['Numbered', 'q-2027-0002', '0002'],
   ])('%s is found by %s and %s', async (clientCompany, ...searches) => {
     await save('other');

@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import App from '../../App';
 import { openDriver } from '../../src/api/database/openDriver';
 import { useOpenSheets } from '../../src/hooks/openSheet';
@@ -26,7 +32,7 @@ export async function launch(driver = memoryDriver()) {
 
 /** Lets reads, writes and sheet animations finish. */
 export async function settle() {
-  for (let round = 0; round < 4; round++) {
+  for (let round = 0; round < 8; round++) {
     await act(() => jest.advanceTimersByTimeAsync(50));
   }
 }
@@ -37,7 +43,12 @@ export async function tap(name, role = 'button') {
   await settle();
 }
 
-export const openTab = name => tap(name, 'tab');
+export async function openTab(name) {
+  fireEvent.press(
+    within(screen.UNSAFE_getByProps({ role: 'tablist' })).getByText(name),
+  );
+  await settle();
+}
 
 export const field = label => screen.getAllByLabelText(label).at(-1);
 

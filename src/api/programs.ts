@@ -89,7 +89,9 @@ export function saveProgram(
     const program = {
       ...input,
       id,
-      isSample: false,
+      isSample:
+        stored?.isSample === true &&
+        JSON.stringify({ ...stored, ...input }) === JSON.stringify(stored),
       createdAt: stored?.createdAt ?? now,
       updatedAt: now,
     };

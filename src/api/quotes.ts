@@ -1,6 +1,10 @@
 import { newId } from '../device/ids';
 import { yearOf } from '../rules/days';
-import { priceChangeOf, statusChangeOf } from '../rules/quotes/changes';
+import {
+  contentOf,
+  priceChangeOf,
+  statusChangeOf,
+} from '../rules/quotes/changes';
 import { numberOfSerial, SERIALS_PER_YEAR } from '../rules/quotes/numbering';
 import { needsNewDate } from '../rules/quotes/status';
 import { totalsOf } from '../rules/quotes/totals';
@@ -77,8 +81,15 @@ function withChanges(
   const events = changes.flatMap(change =>
     change ? [{ ...change, day: today }] : [],
   );
+  // A client tells a revised quote from the last one by its date.
+  const isRevised = events.some(
+    event =>
+      event.kind === 'price' ||
+      (event.kind === 'status' && event.to === 'draft'),
+  );
   const quote = {
     ...unlogged,
+    issuedOn: isRevised ? today : unlogged.issuedOn,
     log: [...unlogged.log, ...events],
     updatedAt: now,
   };
@@ -118,7 +129,15 @@ export function saveQuote(
     const status = reviseAsDraft ? 'draft' : base.status;
     const { totalCents } = totalsOf(lines, input.discountPct);
     const [quote, statements] = withChanges(
-      { ...base, ...input, status, lines, totalCents, isSample: false },
+      {
+        ...base,
+        ...input,
+        status,
+        lines,
+        totalCents,
+        isSample:
+          stored?.isSample === true && contentOf(stored) === contentOf(input),
+      },
       [
         stored ? priceChangeOf(stored, input) : { kind: 'created' },
         status === base.status ? null : statusChangeOf(base.status, status),

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import type * as Phone from './focus';
 
 export const focusNextField: typeof Phone.focusNextField = () => {
@@ -6,6 +7,12 @@ export const focusNextField: typeof Phone.focusNextField = () => {
   ].filter(field => field.checkVisibility());
   fields[fields.indexOf(document.activeElement as HTMLElement) + 1]?.focus();
 };
+
+/** A browser honours `selectTextOnFocus` by itself. */
+export const selectFocusedText: typeof Phone.selectFocusedText = () => {};
+
+export const closeKeyboard: typeof Phone.closeKeyboard = async () =>
+  Keyboard.dismiss();
 
 // A sheet makes the page inert, which drops its focus before the sheet mounts.
 let lastFocusedOnPage: HTMLElement | undefined;

@@ -31,10 +31,17 @@ function goalKey(goalId: string): ['forecasts', 'one', string] {
   return ['forecasts', 'one', goalId];
 }
 
-export function useForecastList(filter: ForecastFilter): PagedList<Forecast> {
+export function useForecastList(
+  filter: ForecastFilter,
+): PagedList<Forecast, ForecastTallies> {
   const today = useToday();
-  return usePagedList(['forecasts', 'list', filter, today], page =>
-    listForecasts(filter, today, page),
+  return usePagedList(
+    ['forecasts', 'list', filter, today],
+    page => listForecasts(filter, today, page),
+    {
+      key: ['forecasts', 'tallies', filter.search, today],
+      read: () => tallyForecasts(filter.search, today),
+    },
   );
 }
 
@@ -46,17 +53,6 @@ export function useForecastsLateFirst(search: string): PagedList<Forecast> {
 
 export async function previewReport(goalIds: string[]): Promise<void> {
   await openSheet('share-report', { goals: await getForecasts(goalIds) });
-}
-
-export function useForecastTallies(
-  search: string,
-): ForecastTallies | undefined {
-  const today = useToday();
-  return useRead(
-    ['forecasts', 'tallies', search, today],
-    () => tallyForecasts(search, today),
-    { keepPrevious: true },
-  );
 }
 
 export function useGoal(goalId: string): Goal | null | undefined {

@@ -4,10 +4,8 @@ import {
   set,
   useForm,
   type DefaultValues,
-  type FieldErrors,
   type FieldValues,
   type Resolver,
-  type ResolverResult,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { AnyObjectSchema, ValidationError } from 'yup';
@@ -27,21 +25,6 @@ export function formContextNow(): FormContext {
   return { marks: deviceMarks, today: readClock().today };
 }
 
-/** The resolver's own order is not the form's, and the first error is the one reported. */
-function inFieldOrder<Values extends FieldValues>(
-  result: ResolverResult<Values>,
-  names: string[],
-): ResolverResult<Values> {
-  const topNames = names.map(name => name.replace(/\..*/, ''));
-  const errors = Object.entries(result.errors).sort(
-    ([one], [other]) => topNames.indexOf(one) - topNames.indexOf(other),
-  );
-  return {
-    ...result,
-    errors: Object.fromEntries(errors),
-  } as ResolverResult<Values>;
-}
-
 /** Checks only the field that changed, so that a keystroke costs the same in any size of form. */
 function resolverFor<Values extends FieldValues>(
   schema: AnyObjectSchema,
@@ -54,9 +37,7 @@ function resolverFor<Values extends FieldValues>(
     const context = formContextNow();
     const [name, ...others] = options.names ?? [];
     if (name === undefined || others.length > 0) {
-      return Promise.resolve(checkAll(values, context, options)).then(result =>
-        inFieldOrder(result, options.names ?? []),
-      );
+      return checkAll(values, context, options);
     }
     try {
       // `from` hands the whole form to checks that compare fields.
@@ -78,6 +59,25 @@ function resolverFor<Values extends FieldValues>(
   };
 }
 
+/** In the order of the values, which is the form's, and not in the resolver's. */
+function firstProblem(
+  errors: FieldValues | undefined,
+  values: FieldValues,
+): string | undefined {
+  if (!errors) {
+    return undefined;
+  }
+  const own: string | undefined = (errors.root ?? errors).message;
+  if (typeof own === 'string') {
+    return own;
+  }
+  const name = Object.keys(values).find(key => errors[key]);
+  const problem = name && firstProblem(errors[name], values[name]);
+  return Array.isArray(values) && values.length > 1
+    ? `Line ${Number(name) + 1}: ${problem}`
+    : problem;
+}
+
 export function useCheckedForm<Values extends FieldValues>(
   schema: AnyObjectSchema,
   firstValues: Values,
@@ -97,27 +97,15 @@ export function useCheckedForm<Values extends FieldValues>(
     ) {
       onValid(values);
     } else {
-      void form.handleSubmit(onValid, reportInvalidForm)();
+      void form.handleSubmit(onValid, errors =>
+        // The field may be scrolled out of sight, so a toast names it too.
+        showToast({
+          kind: 'failure',
+          title: 'Check the form',
+          description: firstProblem(errors, values),
+        }),
+      )();
     }
   };
   return Object.assign(form, { isSettled, submit });
-}
-
-function firstProblem(errors: unknown): string | undefined {
-  if (typeof errors !== 'object' || errors === null) {
-    return undefined;
-  }
-  const { message } = errors as { message?: unknown };
-  return typeof message === 'string'
-    ? message
-    : Object.values(errors).map(firstProblem).find(Boolean);
-}
-
-/** For `handleSubmit`: the field may be scrolled out of sight, so a toast names it too. */
-export function reportInvalidForm(errors: FieldErrors): void {
-  showToast({
-    kind: 'failure',
-    title: 'Check the form',
-    description: firstProblem(errors),
-  });
 }

@@ -1,8 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { readClock } from '../device/clock';
 import { deviceMarks } from '../device/locale';
-import type { FormContext } from '../rules/fieldSchemas';
 import {
   calculateTyped,
   goalSchema,
@@ -17,14 +15,10 @@ import type {
   GoalInput,
   TypedGoal,
 } from '../types/forecasts';
-import { reportInvalidForm, useCheckedForm, type CheckedForm } from './forms';
+import { formContextNow, useCheckedForm, type CheckedForm } from './forms';
 import { useToday } from './today';
 
 export type GoalForm = CheckedForm<TypedGoal>;
-
-export function formContextNow(): FormContext {
-  return { marks: deviceMarks, today: readClock().today };
-}
 
 /** Errors that compare fields follow every keystroke, whichever field it is in. */
 export function useGoalForm(firstValues: TypedGoal): GoalForm {
@@ -54,13 +48,13 @@ export function useGoalForm(firstValues: TypedGoal): GoalForm {
 export function submitGoal(
   form: GoalForm,
   onValid: (goal: GoalInput) => void,
-): Promise<void> {
-  return form.handleSubmit(typed => {
+): void {
+  form.submit(typed => {
     const goal = readGoal(typed, formContextNow());
     if (goal) {
       onValid(goal);
     }
-  }, reportInvalidForm)();
+  });
 }
 
 /** Types a suggestion into its field. */

@@ -49,13 +49,11 @@ async function newQuoteFrom({
 }
 
 async function readStart(source: QuoteSource): Promise<QuoteFormStart | null> {
-  if (source.unfinishedId) {
-    const unfinished = (await listUnfinishedQuotes()).find(
-      ({ id }) => id === source.unfinishedId,
-    );
-    if (!unfinished) {
-      return null;
-    }
+  // Edit, too, carries on from what was typed and never saved.
+  const wanted = source.unfinishedId ?? source.quoteId;
+  const unfinished =
+    wanted && (await listUnfinishedQuotes()).find(({ id }) => id === wanted);
+  if (unfinished) {
     const { id, quoteId, form } = unfinished;
     return {
       id,
@@ -63,6 +61,9 @@ async function readStart(source: QuoteSource): Promise<QuoteFormStart | null> {
       isResumed: true,
       values: retypedQuote(form.values, form.marks, deviceMarks),
     };
+  }
+  if (source.unfinishedId) {
+    return null;
   }
   const quote = await (source.quoteId
     ? getQuote(source.quoteId)

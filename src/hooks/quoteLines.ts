@@ -46,17 +46,24 @@ export function useLineEditing(form: CheckedForm<TypedQuote>): LineEditing {
       return;
     }
     form.setValue('currency', next, { shouldDirty: true });
+    const priceOf = ({ unitPrice }: TypedLine): string =>
+      refigured(
+        unitPrice,
+        unitPriceRule(currency),
+        unitPriceRule(next),
+        deviceMarks,
+      );
     // A program's line cannot come back into another currency.
-    setRemoved(all => all.filter(({ line }) => line.programId === null));
+    setRemoved(all =>
+      all.flatMap(({ line, index }) =>
+        line.programId
+          ? []
+          : { index, line: { ...line, unitPrice: priceOf(line) } },
+      ),
+    );
     getValues('lines').forEach((line, index) => {
       if (isPriced(line)) {
-        const figure = refigured(
-          line.unitPrice,
-          unitPriceRule(currency),
-          unitPriceRule(next),
-          deviceMarks,
-        );
-        form.setValue(`lines.${index}.unitPrice`, figure, {
+        form.setValue(`lines.${index}.unitPrice`, priceOf(line), {
           shouldValidate: true,
         });
       }
@@ -103,9 +110,14 @@ export function useLineEditing(form: CheckedForm<TypedQuote>): LineEditing {
     ),
     putBack: () => {
       if (lastRemoved) {
-        insert(Math.min(lastRemoved.index, fields.length), lastRemoved.line, {
+        const index = Math.min(lastRemoved.index, fields.length);
+        insert(index, lastRemoved.line, {
           shouldFocus: false,
         });
+        // Once its fields are back, so that they can show their problems.
+        setTimeout(() =>
+          form.trigger([`lines.${index}.quantity`, `lines.${index}.unitPrice`]),
+        );
         setRemoved(all => all.slice(0, -1));
       }
     },

@@ -1,4 +1,5 @@
 import { skipToken } from '@tanstack/react-query';
+import { useState } from 'react';
 import {
   listClients,
   listQuotes,
@@ -16,7 +17,12 @@ import { STATUS_LABELS } from '../constants/labels';
 import { readClock } from '../device/clock';
 import { deviceMarks } from '../device/locale';
 import { daysAfter, formatDay } from '../rules/days';
-import { describeChange, priceChangeOf } from '../rules/quotes/changes';
+import {
+  contentOf,
+  describeChange,
+  hasOtherFigures,
+  priceChangeOf,
+} from '../rules/quotes/changes';
 import {
   DEFAULT_VALIDITY_DAYS,
   needsNewDate,
@@ -31,7 +37,7 @@ import type {
   QuoteSummary,
 } from '../types/quotes';
 import type { Day } from '../types/time';
-import { choose, openSheet } from './openSheet';
+import { choose, confirm, openSheet } from './openSheet';
 import { queryClient } from './queryClient';
 import { usePagedList, useRead, type PagedList } from './reads';
 import { useToday } from './today';
@@ -43,19 +49,17 @@ const keyOf = ({ id }: { id: string }): ['quotes', 'one', string] => [
   id,
 ];
 
-export function useQuoteList(filter: QuoteFilter): PagedList<QuoteSummary> {
+export function useQuoteList(
+  filter: QuoteFilter,
+): PagedList<QuoteSummary, QuoteTallies> {
   const today = useToday();
-  return usePagedList(['quotes', 'list', filter, today], page =>
-    listQuotes(filter, today, page),
-  );
-}
-
-export function useQuoteTallies(search: string): QuoteTallies | undefined {
-  const today = useToday();
-  return useRead(
-    ['quotes', 'tallies', search, today],
-    () => tallyQuotes(search, today),
-    { keepPrevious: true },
+  return usePagedList(
+    ['quotes', 'list', filter, today],
+    page => listQuotes(filter, today, page),
+    {
+      key: ['quotes', 'tallies', filter.search, today],
+      read: () => tallyQuotes(filter.search, today),
+    },
   );
 }
 
@@ -132,17 +136,20 @@ async function confirmedSaving(
   stored: Quote | undefined,
   input: QuoteInput,
 ): Promise<Saving | undefined> {
-  const change =
-    stored &&
-    ['sent', 'approved'].includes(stored.status) &&
-    priceChangeOf(stored, input);
-  if (!change) {
+  if (
+    !stored ||
+    !['sent', 'approved'].includes(stored.status) ||
+    !hasOtherFigures(stored, input)
+  ) {
     return { input };
   }
+  const change = priceChangeOf(stored, input);
   const { label } = STATUS_LABELS[stored.status];
   const answer = await choose({
     title: `This quote is ${label.toLowerCase()}`,
-    message: `${describeChange(change, deviceMarks)}.`,
+    message: change
+      ? `${describeChange(change, deviceMarks)}.`
+      : 'Its figures changed, though its total did not.',
     options: [
       {
         value: 'revise',
@@ -171,10 +178,19 @@ async function confirmedSaving(
     : undefined;
 }
 
+const OVERWRITING = {
+  icon: 'file-compare',
+  title: 'Replace newer changes?',
+  message:
+    'This quote was changed in another tab after you opened this form. Saving replaces those changes with what is here.',
+  confirmLabel: 'Replace',
+} as const;
+
 export function useSaveQuote(
   id: string,
   stored: Quote | undefined,
 ): Write<QuoteInput, Quote> {
+  const [openedWith] = useState(() => stored && contentOf(stored));
   const save = useWrite<Saving, Quote>({
     write: ({ input, reviseAsDraft }, moment) =>
       saveQuote(id, input, moment, { reviseAsDraft }),
@@ -185,6 +201,10 @@ export function useSaveQuote(
   return {
     isBusy: save.isBusy,
     run: async (input, onDone) => {
+      const wasSavedElsewhere = stored && contentOf(stored) !== openedWith;
+      if (wasSavedElsewhere && !(await confirm(OVERWRITING))) {
+        return;
+      }
       const saving = await confirmedSaving(stored, input);
       if (saving) {
         save.run(saving, onDone);

@@ -1,20 +1,37 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
   type SkipToken,
 } from '@tanstack/react-query';
-import { useId, useMemo } from 'react';
+import { useCallback, useDeferredValue, useId, useMemo } from 'react';
 import { PAGE_SIZE } from '../api/database/statements';
-import type { Topic } from './queryClient';
+import { queryClient, type Topic } from './queryClient';
 
 type Key = [Topic, ...unknown[]];
 
+/** A covered screen neither reads nor renders, so that it never slows the one in front. */
+function useIsShown(): () => boolean {
+  const navigation = useNavigation();
+  return () => navigation.isFocused();
+}
+
+/** After each navigation: reads what the screen now in front has missed. */
+export function catchUpShownScreen(): void {
+  void queryClient.refetchQueries(
+    {
+      type: 'active',
+      predicate: ({ state }) =>
+        state.isInvalidated || state.status === 'pending',
+    },
+    { cancelRefetch: false },
+  );
+}
+
 /**
- * Reads for a screen: `undefined` until loaded. A covered screen waits until it
- * is shown again to refresh, so that it never slows the one in front.
- * With `keepPrevious`, the last key's result stays while the next loads.
+ * Reads for a screen: `undefined` until loaded. With `keepPrevious`, the last
+ * key's result stays while the next loads.
  */
 export function useRead<Data>(
   key: Key,
@@ -24,54 +41,70 @@ export function useRead<Data>(
   return useQuery<Data, Error, Data>({
     queryKey: key,
     queryFn: read,
-    subscribed: useIsFocused(),
+    enabled: useIsShown(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   }).data;
 }
 
-/** Reads once, never from the cache: a form must not start from an old figure. */
+/**
+ * Reads once, never from the cache: a form must not start from an old figure.
+ * The screen's frame shows first, and the form follows.
+ */
 export function useFirstValues<Data>(
   source: unknown,
   read: () => Promise<Data>,
 ): Data | undefined {
   const formKey = useId();
-  return useQuery({
-    queryKey: ['form', formKey, source],
-    queryFn: read,
-    gcTime: 0,
-  }).data;
+  return useDeferredValue(
+    useQuery({ queryKey: ['form', formKey, source], queryFn: read, gcTime: 0 })
+      .data,
+  );
 }
 
-export type PagedList<Item> = {
+export type PagedList<Item, Tallies = undefined> = {
   /** `undefined` until the first page has loaded. */
   items: Item[] | undefined;
+  /** Arrive with the first page, so that the two always agree. */
+  tallies: Tallies | undefined;
   /** Changes when the list starts over under another filter. */
   identity: string;
   hasMore: boolean;
   loadMore: () => void;
 };
 
-export function usePagedList<Item>(
+export function usePagedList<Item, Tallies = undefined>(
   key: Key,
   readPage: (page: number) => Promise<Item[]>,
-): PagedList<Item> {
+  tallying?: { key: Key; read: () => Promise<Tallies> },
+): PagedList<Item, Tallies> {
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
-    queryFn: ({ pageParam }) => readPage(pageParam),
+    queryFn: ({ pageParam: page }) =>
+      Promise.all([
+        readPage(page),
+        // Cached under their own key, as every filter of one search shares them.
+        tallying && page === 0
+          ? queryClient.fetchQuery({
+              queryKey: tallying.key,
+              queryFn: tallying.read,
+            })
+          : undefined,
+      ]),
     initialPageParam: 0,
-    getNextPageParam: (last, _, page) =>
+    getNextPageParam: ([last], _, page) =>
       last.length === PAGE_SIZE ? page + 1 : null,
-    subscribed: useIsFocused(),
+    enabled: useIsShown(),
     placeholderData: keepPreviousData,
   });
   return {
-    items: useMemo(() => data?.pages.flat(), [data]),
+    items: useMemo(() => data?.pages.flatMap(([items]) => items), [data]),
+    tallies: data?.pages[0]?.[1],
     identity: JSON.stringify(key),
     hasMore: hasNextPage,
-    loadMore: () => {
+    loadMore: useCallback(() => {
       if (hasNextPage) {
         void fetchNextPage({ cancelRefetch: false });
       }
-    },
+    }, [fetchNextPage, hasNextPage]),
   };
 }

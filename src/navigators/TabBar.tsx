@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Icon, { type IconName } from '../components/ui/Icon';
 import Tappable from '../components/ui/Tappable';
 import Typography from '../components/ui/Typography';
@@ -17,6 +17,9 @@ const TABS: Record<TabName, { label: string; icon: IconName }> = {
   ForecastTab: { label: 'Forecast', icon: 'flag-checkered' },
   CompanyTab: { label: 'Company', icon: 'office-building' },
 };
+
+// VoiceOver has no trait for a tab, and would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({
   state,
@@ -48,7 +51,7 @@ export default function TabBar({
           return (
             <Tappable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isActive}
               onPress={open}
               style={styles.tab}

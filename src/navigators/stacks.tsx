@@ -23,7 +23,8 @@ import type { Routes, Tabs } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<Routes & Tabs>();
 
-const SCREEN_OPTIONS = { headerShown: false };
+// iOS would take a drag across a chart for a swipe back. The edge swipe stays.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function showProblem(retry: () => void): ReactElement {
   return <ScreenProblem onRetry={retry} />;

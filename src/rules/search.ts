@@ -40,7 +40,9 @@ export function searchTextOf(...fields: (string | null)[]): string {
 
 /** The words that a record's search text must all contain. */
 export function searchWordsOf(typed: string): string[] {
-  return [...new Set(searchTextOf(cleanLine(typed)).split(' '))].filter(
-    Boolean,
+  // "Birch&Vale" and "#0003" mean what they would with a space and without the sign.
+  const spaced = cleanLine(typed).replace(/&|#(?=\d)/g, sign =>
+    sign === '&' ? ' & ' : '',
   );
+  return [...new Set(searchTextOf(spaced).split(' '))].filter(Boolean);
 }

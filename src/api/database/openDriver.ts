@@ -27,7 +27,11 @@ export const openDriver: OpenDriver = async () => {
     // Not `transaction()`, which never rolls back a failed COMMIT.
     batch: async statements => {
       await database.executeBatchAsync(
-        statements.map(({ sql, params }) => ({ query: sql, params })),
+        // An empty list would count as no rows to run the statement for.
+        statements.map(({ sql, params }) => ({
+          query: sql,
+          params: params?.length ? params : undefined,
+        })),
       );
     },
   };

@@ -4,9 +4,9 @@ import { newId } from '../../device/ids';
 import { deviceMarks } from '../../device/locale';
 import { useAnnouncement } from '../../hooks/announcements';
 import { useCheckIn } from '../../hooks/forecasts';
+import { formContextNow } from '../../hooks/forms';
 import {
   applyChange,
-  formContextNow,
   submitGoal,
   useGoalForm,
   useLiveCalculation,
@@ -102,7 +102,7 @@ export default function CheckInForm({
   const needsTarget = firstValues.targetDate === '';
   const then = `on ${formatDay(goal.calculatedOn)}.`;
 
-  const save = (): Promise<void> =>
+  const save = (): void =>
     submitGoal(form, input =>
       checkIn.run(input, () => {
         form.isSettled.current = true;

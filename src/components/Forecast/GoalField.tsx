@@ -37,6 +37,12 @@ export default function GoalField({
     case 'efficiencyPct':
       return <EfficiencyField form={form} />;
     default:
-      return <FormNumber {...field} rule={FORECAST_RULES[name]} />;
+      return (
+        <FormNumber
+          {...field}
+          rule={FORECAST_RULES[name]}
+          enterKeyHint={name === 'bufferDays' ? 'done' : 'next'}
+        />
+      );
   }
 }

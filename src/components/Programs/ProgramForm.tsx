@@ -24,12 +24,21 @@ import FormScreen from '../ui/FormScreen';
 import FormText from '../ui/FormText';
 import Group from '../ui/Group';
 import Labelled from '../ui/Labelled';
+import Notice from '../ui/Notice';
 import SaveOrCancel from '../ui/SaveOrCancel';
 import Segments from '../ui/Segments';
 
-type Props = { start: ProgramFormStart; onSaved: () => void };
+type Props = {
+  start: ProgramFormStart;
+  isDeleted: boolean;
+  onSaved: () => void;
+};
 
-export default function ProgramForm({ start, onSaved }: Props): ReactElement {
+export default function ProgramForm({
+  start,
+  isDeleted,
+  onSaved,
+}: Props): ReactElement {
   const form = useCheckedForm(programSchema, start.values);
   const { control } = form;
   const [category, currency] = useWatch({
@@ -75,6 +84,13 @@ export default function ProgramForm({ start, onSaved }: Props): ReactElement {
       form={form}
       footer={<SaveOrCancel onSave={submit} isBusy={save.isBusy} />}
     >
+      {isDeleted && (
+        <Notice
+          tone="caution"
+          icon="delete-empty-outline"
+          text="This program was deleted. Saving makes a new one."
+        />
+      )}
       <Group caption="About">
         <FormText control={control} name="title" label="Title" />
         <Labelled label="Category">

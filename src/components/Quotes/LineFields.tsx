@@ -10,6 +10,7 @@ import Divider from '../ui/Divider';
 import FormNumber from '../ui/FormNumber';
 import FormText from '../ui/FormText';
 import IconButton from '../ui/IconButton';
+import { SKIPPED_OUT_OF_SIGHT } from '../ui/pageStyles';
 import Typography from '../ui/Typography';
 import PriceRangeHint from './PriceRangeHint';
 
@@ -85,7 +86,12 @@ function LineFields({
         />
       </Columns>
       {programId !== null && (
-        <PriceRangeHint control={control} index={index} programId={programId} />
+        <PriceRangeHint
+          control={control}
+          index={index}
+          programId={programId}
+          currency={currency}
+        />
       )}
       <Divider />
     </View>
@@ -95,7 +101,7 @@ function LineFields({
 export default memo(LineFields);
 
 const styles = StyleSheet.create({
-  line: { gap: theme.space.md },
+  line: { gap: theme.space.md, ...SKIPPED_OUT_OF_SIGHT },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

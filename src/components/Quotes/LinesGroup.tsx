@@ -14,7 +14,7 @@ import Group from '../ui/Group';
 import Notice from '../ui/Notice';
 import LineFields from './LineFields';
 
-const LINES_PER_BATCH = 5;
+const LINES_PER_BATCH = 3;
 
 function LinesGroup({ form }: { form: CheckedForm<TypedQuote> }): ReactElement {
   const editing = useLineEditing(form);

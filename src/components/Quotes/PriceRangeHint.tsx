@@ -10,19 +10,25 @@ import { readNumber } from '../../rules/typedNumbers';
 import type { TypedQuote } from '../../types/quotes';
 import IconText from '../ui/IconText';
 
-type Props = { control: Control<TypedQuote>; index: number; programId: string };
+type Props = {
+  control: Control<TypedQuote>;
+  index: number;
+  programId: string;
+  currency: string;
+};
 
 export default function PriceRangeHint({
   control,
   index,
   programId,
+  currency,
 }: Props): ReactElement | null {
   const program = useProgram(programId);
   const [typedPrice = '', typedDiscount] = useWatch({
     control,
     name: [`lines.${index}.unitPrice`, 'discountPct'],
   });
-  if (!program) {
+  if (program?.currency !== currency) {
     return null;
   }
 

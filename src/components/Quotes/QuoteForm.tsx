@@ -8,6 +8,7 @@ import { quoteInputOf, quoteSchema } from '../../rules/quotes/form';
 import { isOpen } from '../../rules/quotes/status';
 import type { Quote } from '../../types/quotes';
 import FormScreen from '../ui/FormScreen';
+import Notice from '../ui/Notice';
 import SaveOrCancel from '../ui/SaveOrCancel';
 import ClientFields from './ClientFields';
 import LinesGroup from './LinesGroup';
@@ -16,7 +17,7 @@ import TermsFields from './TermsFields';
 
 type Props = {
   start: QuoteFormStart;
-  /** The quote as it is stored now; none for a new one. */
+  /** The quote as it is stored now; none for a new or deleted one. */
   stored?: Quote;
   onSaved: () => void;
 };
@@ -52,6 +53,20 @@ export default function QuoteForm({
         </>
       }
     >
+      {!start.isNew && !stored && (
+        <Notice
+          tone="caution"
+          icon="delete-empty-outline"
+          text="This quote was deleted. Saving makes a new one."
+        />
+      )}
+      {start.isResumed && (
+        <Notice
+          tone="info"
+          icon="history"
+          text="This is what you had typed and not yet saved."
+        />
+      )}
       <ClientFields form={form} />
       <LinesGroup form={form} />
       <TermsFields form={form} />

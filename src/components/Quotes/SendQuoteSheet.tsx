@@ -1,10 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import { useSheetRef } from 'react-native-actions-sheet';
 import { COMPANY } from '../../constants/company';
 import { LIMITS } from '../../constants/limits';
 import { deviceMarks } from '../../device/locale';
 import { usePreparedBy } from '../../hooks/documents';
+import { useQuote } from '../../hooks/quotes';
 import { quoteDocument } from '../../rules/documents/quoteDocument';
 import { textProblem } from '../../rules/fieldSchemas';
 import { cleanLine } from '../../rules/text';
@@ -20,9 +20,9 @@ import Typography from '../ui/Typography';
 type Props = { payload: { quote: Quote } };
 
 /** Answers with "sent" only if the user says that it was. */
-export default function SendQuoteSheet({
-  payload: { quote },
-}: Props): ReactElement {
+export default function SendQuoteSheet({ payload }: Props): ReactElement {
+  // A write may still have been under way when the sheet was opened.
+  const quote = useQuote(payload.quote.id) ?? payload.quote;
   const sheet = useSheetRef<'send-quote'>();
   const [rememberedName, rememberName] = usePreparedBy();
   const [typedName, setTypedName] = useState<string>();
@@ -96,7 +96,6 @@ export default function SendQuoteSheet({
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={setTypedName}
-        onSubmitEditing={Keyboard.dismiss}
         onBlur={keepName}
       />
       {quote.notes !== '' && (

@@ -58,7 +58,11 @@ export default function BackupRows(): ReactElement {
     <Section caption="Back up and export">
       {rows.map(({ job, ...row }) => (
         <Fragment key={row.label}>
-          <ActionRow {...row} onPress={() => run(job)} />
+          <ActionRow
+            {...row}
+            isDisabled={state.isBusy}
+            onPress={() => run(job)}
+          />
           <JobStatus {...(state.job?.activity === job.activity && state)} />
         </Fragment>
       ))}

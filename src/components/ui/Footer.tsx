@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useArrivalGuard } from '../../hooks/arrival';
 import { theme } from '../../theme';
 
 /** A screen's main actions, pinned under its scrolling content. */
@@ -8,7 +9,7 @@ export default function Footer({
 }: {
   children: ReactNode;
 }): ReactElement {
-  return <View style={styles.footer}>{children}</View>;
+  return <View style={[styles.footer, useArrivalGuard()]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useFontScale } from '../../device/textSize';
@@ -37,7 +38,12 @@ export default function FormScreen<Values extends FieldValues>({
 }: Props<Values>): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   const tabBarHeight = useBottomTabBarHeight();
+  // Such as the strip that comes with a hardware keyboard.
+  const isBehindTabs = useKeyboardState(
+    ({ height }) => height > 0 && height < tabBarHeight,
+  );
   const ridesKeyboard =
+    !isBehindTabs &&
     useWindowDimensions().height / useFontScale() >= HEIGHT_FOR_BOTH;
   return (
     <Screen {...frame}>
@@ -45,7 +51,7 @@ export default function FormScreen<Values extends FieldValues>({
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={(ridesKeyboard ? footerHeight : 0) + ROOM_BELOW_FIELD}
-        extraKeyboardSpace={-tabBarHeight}
+        extraKeyboardSpace={isBehindTabs ? 0 : -tabBarHeight}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={pageStyles.content}
       >

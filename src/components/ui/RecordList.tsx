@@ -1,15 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { PagedList } from '../../hooks/reads';
 import { theme } from '../../theme';
 import SlowRead from '../skeletons/SlowRead';
 
-type Props<Item> = {
-  list: PagedList<Item>;
+export type RecordListProps<Item> = {
+  list: PagedList<Item, unknown>;
   /** Keep its identity between renders, or every row renders again. */
   renderItem: (row: { item: Item }) => ReactElement;
-  /** Scrolls away with the rows. */
+  /** Scrolls away with the rows. Keep its identity too. */
   header?: ReactElement;
   empty: ReactElement;
 };
@@ -24,35 +24,38 @@ function Gap(): ReactElement {
 
 /** Pages in as it scrolls, and recycles its rows. */
 export default function RecordList<Item>({
-  list,
+  list: { items, identity, loadMore },
   renderItem,
   header,
   empty,
-}: Props<Item>): ReactElement {
+}: RecordListProps<Item>): ReactElement {
   const flashList = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     flashList.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [list.identity]);
+  }, [identity]);
 
-  if (!list.items) {
-    return <SlowRead />;
-  }
-  return (
-    <FlashList
-      ref={flashList}
-      data={list.items}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      ItemSeparatorComponent={Gap}
-      onEndReached={list.loadMore}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={NOT_ANCHORED}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={DISMISS_KEYBOARD}
-      contentContainerStyle={styles.content}
-    />
+  const inPlaceOfRows = items?.length === 0 ? empty : null;
+  // The list measures itself on every render, which a keystroke above it should not cause.
+  const rows = useMemo(
+    () => (
+      <FlashList
+        ref={flashList}
+        data={items}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={inPlaceOfRows}
+        ItemSeparatorComponent={Gap}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={NOT_ANCHORED}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={DISMISS_KEYBOARD}
+        contentContainerStyle={styles.content}
+      />
+    ),
+    [header, inPlaceOfRows, items, loadMore, renderItem],
   );
+  return items ? rows : <SlowRead />;
 }
 
 const styles = StyleSheet.create({

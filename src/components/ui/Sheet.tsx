@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import ActionSheet, { useSheetRef } from 'react-native-actions-sheet';
 import { enterDialog } from '../../device/focus';
+import { useArrivalGuard } from '../../hooks/arrival';
 import { theme } from '../../theme';
 import IconButton from './IconButton';
 import { KEYBOARD_SCROLLABLE } from './pageStyles';
@@ -56,9 +57,10 @@ function Dialog({
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={dismiss.current}
-      style={styles.dialog}
+      style={[styles.dialog, useArrivalGuard()]}
     >
       <View style={styles.header}>
         {emblem}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { focusNextField } from '../../device/focus';
+import { focusNextField, selectFocusedText } from '../../device/focus';
 import { theme } from '../../theme';
 import { fieldStyles } from './fieldStyles';
 import Labelled, { type LabelledProps } from './Labelled';
@@ -30,6 +30,7 @@ export default function TextField({
   // A browser knows only `blurOnSubmit`, and a phone prefers `submitBehavior`.
   const movesOn =
     !input.multiline &&
+    input.enterKeyHint !== 'done' &&
     ({
       enterKeyHint: 'next',
       submitBehavior: 'submit',
@@ -49,6 +50,9 @@ export default function TextField({
           {...input}
           onFocus={() => {
             setIsFocused(true);
+            if (input.selectTextOnFocus) {
+              selectFocusedText(input.value?.length ?? 0);
+            }
             onFocus?.();
           }}
           onBlur={() => {

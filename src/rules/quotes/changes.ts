@@ -56,3 +56,47 @@ export function describeChange(
     }
   }
 }
+
+function figuresOf({ currency, discountPct, lines }: QuoteInput): string {
+  return [
+    currency,
+    discountPct,
+    ...lines.map(line => `${line.quantity}×${line.unitPriceCents}`).sort(),
+  ].join();
+}
+
+/** Any figure that a client would notice, even if the total stays. */
+export function hasOtherFigures(one: QuoteInput, other: QuoteInput): boolean {
+  return figuresOf(one) !== figuresOf(other);
+}
+
+/** Everything that the form edits, as one text to compare. */
+export function contentOf(quote: QuoteInput): string {
+  const {
+    clientName,
+    clientCompany,
+    clientEmail,
+    clientPhone,
+    currency,
+    discountPct,
+    validUntil,
+    notes,
+  } = quote;
+  const lines = quote.lines.map(line => [
+    line.programId,
+    line.description,
+    line.quantity,
+    line.unitPriceCents,
+  ]);
+  return JSON.stringify([
+    clientName,
+    clientCompany,
+    clientEmail,
+    clientPhone,
+    currency,
+    discountPct,
+    validUntil,
+    notes,
+    lines,
+  ]);
+}

@@ -1,4 +1,4 @@
-import { array, object, type AnyObjectSchema } from 'yup';
+import { array, lazy, object, string, type AnyObjectSchema } from 'yup';
 import { LIMITS } from '../../constants/limits';
 import type { NumberMarks } from '../../types/locale';
 import type {
@@ -57,6 +57,11 @@ export function isPriced({ programId, unitPrice }: TypedLine): boolean {
 
 export function isBlank(line: TypedLine): boolean {
   return !isPriced(line) && line.description.trim() === '';
+}
+
+/** A line that was added and left blank is dropped, unless the quote has no other. */
+function isSpare(line: TypedLine, lines: TypedLine[]): boolean {
+  return isBlank(line) && !lines.every(isBlank);
 }
 
 export function typedClient(client: Client): Pick<TypedQuote, keyof Client> {
@@ -208,12 +213,21 @@ export function quoteSchema(isOpen: boolean): AnyObjectSchema {
         readNumber(typed, unitPriceRule(currency), marks).problem,
     ),
   });
+  const spareLine = object({
+    description: string(),
+    quantity: string(),
+    unitPrice: string(),
+  });
   return object({
     clientName: lineField('Client name', 'optional'),
     clientCompany: lineField('Company', 'required'),
     clientEmail: emailField('optional'),
     clientPhone: lineField('Phone', 'optional'),
-    lines: array(line)
+    lines: array(
+      lazy((typed: TypedLine, { parent }) =>
+        isSpare(typed, parent) ? spareLine : line,
+      ),
+    )
       .min(1, 'A quote needs at least one line.')
       .max(LIMITS.quoteLines, TOO_MANY_LINES)
       .test((_, { parent, options, createError }) => {
@@ -246,16 +260,18 @@ export function quoteInputOf(
     clientEmail: cleanEmail(typed.clientEmail) || null,
     clientPhone: cleanLine(typed.clientPhone) || null,
     currency,
-    lines: typed.lines.map(line => ({
-      programId: line.programId,
-      programTerms: line.programTerms,
-      description: cleanParagraphs(line.description),
-      quantity: validNumber(line.quantity, QUANTITY_RULE, marks),
-      unitPriceCents: toMinorUnits(
-        validNumber(line.unitPrice, unitPriceRule(currency), marks),
-        currency,
-      ),
-    })),
+    lines: typed.lines
+      .filter(line => !isBlank(line))
+      .map(line => ({
+        programId: line.programId,
+        programTerms: line.programTerms,
+        description: cleanParagraphs(line.description),
+        quantity: validNumber(line.quantity, QUANTITY_RULE, marks),
+        unitPriceCents: toMinorUnits(
+          validNumber(line.unitPrice, unitPriceRule(currency), marks),
+          currency,
+        ),
+      })),
     discountPct: validNumber(typed.discountPct, DISCOUNT_RULE, marks),
     validUntil: typed.validUntil,
     notes: cleanParagraphs(typed.notes),

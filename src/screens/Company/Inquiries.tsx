@@ -2,11 +2,8 @@ import { useCallback, useState, type ReactElement } from 'react';
 import InquiryRow from '../../components/Company/InquiryRow';
 import AddButton from '../../components/ui/AddButton';
 import EmptyState from '../../components/ui/EmptyState';
-import ListTools from '../../components/ui/ListTools';
-import NoMatches from '../../components/ui/NoMatches';
-import RecordList from '../../components/ui/RecordList';
 import Screen from '../../components/ui/Screen';
-import SearchField from '../../components/ui/SearchField';
+import SearchableList from '../../components/ui/SearchableList';
 import { useInquiryDeletion, useInquiryList } from '../../hooks/inquiries';
 import type { InquirySummary } from '../../types/inquiries';
 import type { ScreenProps } from '../../types/navigation';
@@ -35,27 +32,19 @@ export default function Inquiries({
 
   return (
     <Screen title="Inquiries">
-      <ListTools>
-        <SearchField
-          name="Search inquiries"
-          value={search}
-          onChange={setSearch}
-        />
-      </ListTools>
-      <RecordList
+      <SearchableList
+        plural="inquiries"
+        search={search}
+        onSearch={setSearch}
         list={list}
         renderItem={renderItem}
         empty={
-          search === '' ? (
-            <EmptyState
-              icon="inbox-outline"
-              title="No inquiries yet"
-              hint="Note down who asked for what, and follow it up later."
-              action={{ label: 'Add inquiry', onPress: create }}
-            />
-          ) : (
-            <NoMatches plural="inquiries" onShowAll={() => setSearch('')} />
-          )
+          <EmptyState
+            icon="inbox-outline"
+            title="No inquiries yet"
+            hint="Note down who asked for what, and follow it up later."
+            action={{ label: 'Add inquiry', onPress: create }}
+          />
         }
       />
       <AddButton name="New inquiry" onPress={create} />

@@ -4,7 +4,7 @@ import FormText from '../../components/ui/FormText';
 import Group from '../../components/ui/Group';
 import SaveOrCancel from '../../components/ui/SaveOrCancel';
 import { newId } from '../../device/ids';
-import { reportInvalidForm, useCheckedForm } from '../../hooks/forms';
+import { useCheckedForm } from '../../hooks/forms';
 import { useSaveInquiry } from '../../hooks/inquiries';
 import {
   BLANK_INQUIRY,
@@ -21,12 +21,13 @@ export default function InquiryForm({
   const { control } = form;
   const save = useSaveInquiry(inquiryId);
 
-  const submit = form.handleSubmit(typed => {
-    save.run(inquiryInputOf(typed), () => {
-      form.isSettled.current = true;
-      navigation.replace('InquiryDetail', { inquiryId });
+  const submit = (): void =>
+    form.submit(typed => {
+      save.run(inquiryInputOf(typed), () => {
+        form.isSettled.current = true;
+        navigation.replace('InquiryDetail', { inquiryId });
+      });
     });
-  }, reportInvalidForm);
 
   return (
     <FormScreen

@@ -2,19 +2,11 @@ import { useCallback, type ReactElement } from 'react';
 import ForecastRow from '../../components/Forecast/ForecastRow';
 import AddButton from '../../components/ui/AddButton';
 import EmptyState from '../../components/ui/EmptyState';
-import FilterChips from '../../components/ui/FilterChips';
 import IconButton from '../../components/ui/IconButton';
-import ListTools from '../../components/ui/ListTools';
-import NoMatches from '../../components/ui/NoMatches';
-import RecordList from '../../components/ui/RecordList';
 import Screen from '../../components/ui/Screen';
-import SearchField from '../../components/ui/SearchField';
-import {
-  useForecastDeletion,
-  useForecastList,
-  useForecastTallies,
-} from '../../hooks/forecasts';
-import { clearFilter, useForecastFilter } from '../../hooks/viewChoices';
+import SearchableList from '../../components/ui/SearchableList';
+import { useForecastDeletion, useForecastList } from '../../hooks/forecasts';
+import { useForecastFilter } from '../../hooks/viewChoices';
 import type { Forecast, ForecastView } from '../../types/forecasts';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -29,7 +21,11 @@ export default function ForecastHistory({
 }: ScreenProps<'ForecastHistory'>): ReactElement {
   const filter = useForecastFilter();
   const list = useForecastList(filter);
-  const tallies = useForecastTallies(filter.search);
+  const { tallies } = list;
+  const options = VIEWS.map(({ value, label }) => ({
+    value,
+    label: tallies ? `${label} ${tallies[value]}` : label,
+  }));
   const askToDelete = useForecastDeletion();
 
   const open = useCallback(
@@ -44,8 +40,10 @@ export default function ForecastHistory({
   );
 
   const startForecast = (): void => navigation.navigate('Forecaster');
-  const isFiltered = filter.search !== '' || filter.view !== 'all';
-  const hasAny = isFiltered || Boolean(list.items?.length);
+  const hasAny =
+    filter.search !== '' ||
+    filter.view !== 'all' ||
+    Boolean(list.items?.length);
 
   return (
     <Screen
@@ -60,39 +58,25 @@ export default function ForecastHistory({
         )
       }
     >
-      <ListTools>
-        <SearchField
-          name="Search forecasts"
-          value={filter.search}
-          onChange={search => useForecastFilter.setState({ search })}
-        />
-        <FilterChips
-          name="Show"
-          options={VIEWS.map(({ value, label }) => ({
-            value,
-            label: tallies ? `${label} ${tallies[value]}` : label,
-          }))}
-          value={filter.view}
-          onChange={view => useForecastFilter.setState({ view })}
-        />
-      </ListTools>
-      <RecordList
+      <SearchableList
+        plural="forecasts"
+        search={filter.search}
+        onSearch={search => useForecastFilter.setState({ search })}
+        chips={{
+          name: 'Show',
+          options,
+          value: filter.view,
+          onChange: view => useForecastFilter.setState({ view }),
+        }}
         list={list}
         renderItem={renderItem}
         empty={
-          isFiltered ? (
-            <NoMatches
-              plural="forecasts"
-              onShowAll={() => clearFilter(useForecastFilter)}
-            />
-          ) : (
-            <EmptyState
-              icon="flag-checkered"
-              title="No saved forecasts"
-              hint="See whether a goal will land by its target date, then follow it week by week."
-              action={{ label: 'New forecast', onPress: startForecast }}
-            />
-          )
+          <EmptyState
+            icon="flag-checkered"
+            title="No saved forecasts"
+            hint="See whether a goal will land by its target date, then follow it week by week."
+            action={{ label: 'New forecast', onPress: startForecast }}
+          />
         }
       />
       {hasAny && <AddButton name="New forecast" onPress={startForecast} />}

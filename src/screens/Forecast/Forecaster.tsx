@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import CalculateButton from '../../components/Forecast/CalculateButton';
 import GoalFields from '../../components/Forecast/GoalFields';
@@ -8,6 +8,7 @@ import ResultCard from '../../components/Forecast/ResultCard';
 import Button from '../../components/ui/Button';
 import Columns from '../../components/ui/Columns';
 import FormScreen from '../../components/ui/FormScreen';
+import { closeKeyboard } from '../../device/focus';
 import { newId } from '../../device/ids';
 import { useAnnouncement } from '../../hooks/announcements';
 import { useSaveForecast } from '../../hooks/forecasts';
@@ -49,13 +50,14 @@ export default function Forecaster({
     }
   }, [result]);
 
-  function showResult(): void {
-    Keyboard.dismiss();
+  async function showResult(): Promise<void> {
     calculate();
-    seekResult();
+    // A closing keyboard scrolls the form back to where it was.
+    await closeKeyboard();
+    requestAnimationFrame(seekResult);
   }
 
-  const save = (): Promise<void> =>
+  const save = (): void =>
     submitGoal(form, goal =>
       saving.run(goal, () => {
         form.isSettled.current = true;
@@ -118,7 +120,7 @@ export default function Forecaster({
             calculation={result}
             onApply={change => {
               applyChange(form, result, change);
-              showResult();
+              void showResult();
             }}
           />
         </View>

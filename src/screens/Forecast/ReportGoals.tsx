@@ -1,12 +1,10 @@
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import ActionRow from '../../components/ui/ActionRow';
 import Button from '../../components/ui/Button';
+import EmptyState from '../../components/ui/EmptyState';
 import Footer from '../../components/ui/Footer';
-import ListTools from '../../components/ui/ListTools';
-import NoMatches from '../../components/ui/NoMatches';
-import RecordList from '../../components/ui/RecordList';
 import Screen from '../../components/ui/Screen';
-import SearchField from '../../components/ui/SearchField';
+import SearchableList from '../../components/ui/SearchableList';
 import Typography from '../../components/ui/Typography';
 import { previewReport, useForecastsLateFirst } from '../../hooks/forecasts';
 import { useToday } from '../../hooks/today';
@@ -61,13 +59,13 @@ export default function ReportGoals(): ReactElement {
 
   return (
     <Screen title="Choose goals">
-      <ListTools>
-        <SearchField name="Search goals" value={search} onChange={setSearch} />
-      </ListTools>
-      <RecordList
+      <SearchableList
+        plural="goals"
+        search={search}
+        onSearch={setSearch}
         list={list}
         renderItem={renderItem}
-        empty={<NoMatches plural="goals" onShowAll={() => setSearch('')} />}
+        empty={<EmptyState icon="flag-checkered" title="No saved forecasts" />}
       />
       <Footer>
         <Typography variant="secondary" role="status">

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CountTile from '../../components/Momentum/CountTile';
@@ -15,29 +16,38 @@ import {
   useQuoteFilter,
 } from '../../hooks/viewChoices';
 import { theme } from '../../theme';
-import type { ScreenProps } from '../../types/navigation';
+import type { ScreenProps, TabName } from '../../types/navigation';
 
 export default function Momentum({
   navigation,
 }: ScreenProps<'Momentum'>): ReactElement {
   const counts = useMomentumCounts();
 
+  function openList(tab: TabName): void {
+    const stack = navigation
+      .getParent()
+      ?.getState()
+      .routes.find(({ name }) => name === tab)?.state;
+    navigation.navigate(tab);
+    // An action, because naming the screen would close an open form without asking.
+    if (stack?.index) {
+      navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
+    }
+  }
+
   function openForecasts(): void {
     clearFilter(useForecastFilter);
-    navigation.navigate('ForecastTab', {
-      screen: 'ForecastHistory',
-      pop: true,
-    });
+    openList('ForecastTab');
   }
 
   function openPrograms(): void {
     clearFilter(useProgramFilter);
-    navigation.navigate('ProgramsTab', { screen: 'ProgramList', pop: true });
+    openList('ProgramsTab');
   }
 
   function openApprovedQuotes(): void {
     useQuoteFilter.setState({ search: '', view: 'approved' });
-    navigation.navigate('QuotesTab', { screen: 'QuoteList', pop: true });
+    openList('QuotesTab');
   }
 
   return (

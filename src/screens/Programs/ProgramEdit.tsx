@@ -10,18 +10,13 @@ export default function ProgramEdit({
 }: ScreenProps<'ProgramEdit'>): ReactElement {
   const start = useProgramFormStart(params.programId);
   const isDeleted = useProgram(params.programId) === null;
-  if (!start || isDeleted) {
-    return (
-      <MissingRecord
-        title="Program"
-        noun="program"
-        record={start ? null : start}
-      />
-    );
+  if (!start) {
+    return <MissingRecord title="Program" noun="program" record={start} />;
   }
   return (
     <ProgramForm
       start={start}
+      isDeleted={isDeleted}
       onSaved={() =>
         start.isNew
           ? navigation.replace('ProgramDetail', { programId: start.id })

@@ -2,15 +2,11 @@ import { useCallback, type ReactElement } from 'react';
 import ProgramRow from '../../components/Programs/ProgramRow';
 import AddButton from '../../components/ui/AddButton';
 import EmptyState from '../../components/ui/EmptyState';
-import FilterChips from '../../components/ui/FilterChips';
-import ListTools from '../../components/ui/ListTools';
-import NoMatches from '../../components/ui/NoMatches';
-import RecordList from '../../components/ui/RecordList';
 import Screen from '../../components/ui/Screen';
-import SearchField from '../../components/ui/SearchField';
+import SearchableList from '../../components/ui/SearchableList';
 import { CATEGORY_OPTIONS } from '../../constants/labels';
 import { useProgramList } from '../../hooks/programs';
-import { clearFilter, useProgramFilter } from '../../hooks/viewChoices';
+import { useProgramFilter } from '../../hooks/viewChoices';
 import type { ScreenProps } from '../../types/navigation';
 import type { Program } from '../../types/programs';
 
@@ -35,40 +31,28 @@ export default function ProgramList({
     ),
     [open],
   );
-  const isFiltered = filter.search !== '' || filter.category !== 'all';
 
   return (
     <Screen title="Programs">
-      <ListTools>
-        <SearchField
-          name="Search programs"
-          value={filter.search}
-          onChange={search => useProgramFilter.setState({ search })}
-        />
-        <FilterChips
-          name="Category"
-          options={CATEGORIES}
-          value={filter.category}
-          onChange={category => useProgramFilter.setState({ category })}
-        />
-      </ListTools>
-      <RecordList
+      <SearchableList
+        plural="programs"
+        search={filter.search}
+        onSearch={search => useProgramFilter.setState({ search })}
+        chips={{
+          name: 'Category',
+          options: CATEGORIES,
+          value: filter.category,
+          onChange: category => useProgramFilter.setState({ category }),
+        }}
         list={list}
         renderItem={renderItem}
         empty={
-          isFiltered ? (
-            <NoMatches
-              plural="programs"
-              onShowAll={() => clearFilter(useProgramFilter)}
-            />
-          ) : (
-            <EmptyState
-              icon="book-open-variant"
-              title="No programs yet"
-              hint="Add what you offer, and start quotes from it."
-              action={{ label: 'Add program', onPress: create }}
-            />
-          )
+          <EmptyState
+            icon="book-open-variant"
+            title="No programs yet"
+            hint="Add what you offer, and start quotes from it."
+            action={{ label: 'Add program', onPress: create }}
+          />
         }
       />
       <AddButton name="New program" onPress={create} />

@@ -86,12 +86,11 @@ export default function QuoteDetail({
         />
       }
       footer={
-        <Columns>
+        <Columns minWidth={84}>
           <Button label="Change status" look="outline" onPress={pickStatus} />
           {quote.status === 'expired' && (
             <Button
               label="Renew"
-              icon="autorenew"
               onPress={() => changeStatus(quote, 'draft')}
             />
           )}

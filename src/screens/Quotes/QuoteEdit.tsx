@@ -16,7 +16,7 @@ export default function QuoteEdit({
   if (!start) {
     return <MissingRecord title="Quote" noun="quote" record={start} />;
   }
-  if (!start.isNew && !stored) {
+  if (!start.isNew && stored === undefined) {
     return <MissingRecord title="Quote" noun="quote" record={stored} />;
   }
   return (

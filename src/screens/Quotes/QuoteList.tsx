@@ -1,21 +1,13 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import QuoteListHeader from '../../components/Quotes/QuoteListHeader';
 import QuoteRow from '../../components/Quotes/QuoteRow';
 import AddButton from '../../components/ui/AddButton';
 import EmptyState from '../../components/ui/EmptyState';
-import FilterChips from '../../components/ui/FilterChips';
-import ListTools from '../../components/ui/ListTools';
-import NoMatches from '../../components/ui/NoMatches';
-import RecordList from '../../components/ui/RecordList';
 import Screen from '../../components/ui/Screen';
-import SearchField from '../../components/ui/SearchField';
+import SearchableList from '../../components/ui/SearchableList';
 import { STATUS_LABELS } from '../../constants/labels';
-import {
-  preloadQuote,
-  useQuoteList,
-  useQuoteTallies,
-} from '../../hooks/quotes';
-import { clearFilter, useQuoteFilter } from '../../hooks/viewChoices';
+import { preloadQuote, useQuoteList } from '../../hooks/quotes';
+import { useQuoteFilter } from '../../hooks/viewChoices';
 import type { ScreenProps } from '../../types/navigation';
 import {
   QUOTE_STATUSES,
@@ -28,13 +20,26 @@ const STATUS_VIEWS = QUOTE_STATUSES.map(value => ({
   label: STATUS_LABELS[value].label,
 }));
 
+function show(view: QuoteView): void {
+  useQuoteFilter.setState({ view });
+}
+
 export default function QuoteList({
   navigation,
 }: ScreenProps<'QuoteList'>): ReactElement {
   const filter = useQuoteFilter();
   const list = useQuoteList(filter);
-  const tallies = useQuoteTallies(filter.search);
-  const show = (view: QuoteView): void => useQuoteFilter.setState({ view });
+  const { tallies } = list;
+  const header = useMemo(
+    () => (
+      <QuoteListHeader
+        tallies={tallies ?? {}}
+        view={filter.view}
+        onShowLapsing={() => show('lapsing')}
+      />
+    ),
+    [filter.view, tallies],
+  );
 
   const open = useCallback(
     async (quoteId: string) => {
@@ -61,49 +66,26 @@ export default function QuoteList({
     value,
     label: tallies ? `${label} ${tallies[value]?.count ?? 0}` : label,
   }));
-  const isFiltered = filter.search !== '' || filter.view !== 'all';
 
   return (
     <Screen title="Quotes">
-      <ListTools>
-        <SearchField
-          name="Search quotes"
-          value={filter.search}
-          onChange={search => useQuoteFilter.setState({ search })}
-        />
-        <FilterChips
-          name="Status"
-          options={options}
-          value={filter.view}
-          onChange={show}
-        />
-      </ListTools>
-      <RecordList
+      <SearchableList
+        plural="quotes"
+        search={filter.search}
+        onSearch={search => useQuoteFilter.setState({ search })}
+        chips={{ name: 'Status', options, value: filter.view, onChange: show }}
+        header={header}
         list={list}
         renderItem={renderItem}
-        header={
-          <QuoteListHeader
-            tallies={tallies ?? {}}
-            view={filter.view}
-            onShowLapsing={() => show('lapsing')}
-          />
-        }
         empty={
-          isFiltered ? (
-            <NoMatches
-              plural="quotes"
-              onShowAll={() => clearFilter(useQuoteFilter)}
-            />
-          ) : (
-            <EmptyState
-              icon="file-document-outline"
-              title="No quotes. Create one or start from a program."
-              action={{
-                label: 'Browse programs',
-                onPress: () => navigation.navigate('ProgramsTab'),
-              }}
-            />
-          )
+          <EmptyState
+            icon="file-document-outline"
+            title="No quotes. Create one or start from a program."
+            action={{
+              label: 'Browse programs',
+              onPress: () => navigation.navigate('ProgramsTab'),
+            }}
+          />
         }
       />
       <AddButton

@@ -1,0 +1,89 @@
+import { expect, test } from './support/app';
+import {
+  changeStatus,
+  createQuote,
+  saveQuote,
+  startQuoteFrom,
+} from './support/quotes';
+
+for (const [tab, add, field, tile] of [
+  ['Programs', 'New program', 'Title', /^Programs:/],
+  ['Quotes', 'New quote', 'Company', /^Approved quotes:/],
+  ['Forecast', 'New forecast', 'Goal title', /^Saved forecasts:/],
+]) {
+  test(`a tile asks before it closes a form in ${tab}`, async ({ app }) => {
+    await app.openTab(tab);
+    await app.tap(add);
+    await app.fill({ [field]: 'Half done' });
+    for (const [answer, fieldsLeft] of [
+      ['Keep editing', 1],
+      ['Discard', 0],
+    ]) {
+      await app.openTab('Momentum');
+      await app.tap(tile);
+      await app.answer(answer);
+      await expect(app.field(field)).toHaveCount(fieldsLeft);
+    }
+  });
+}
+
+test('a form asks before it replaces what another tab saved', async ({
+  app,
+}) => {
+  await startQuoteFrom(app);
+  await app.fill({ Company: 'Acme' });
+  await saveQuote(app);
+  await app.tap('Edit');
+  await expect(app.field('Company')).toHaveValue('Acme');
+
+  await app.openTab('Quotes');
+  await app.row('Acme').click();
+  await app.tap('Edit');
+  await app.fill({ 'Unit price': '2600' });
+  await saveQuote(app);
+
+  await app.openTab('Programs');
+  await app.tap('Save');
+  await expect(app.heading('Replace newer changes?')).toBeVisible();
+  await app.answer('Cancel');
+  await app.tap('Back');
+  await expect(app.text('$2,600.00').first()).toBeVisible();
+});
+
+test('what was typed outlives its quote being deleted, and a sample saved unchanged is still a sample', async ({
+  app,
+}) => {
+  await app.openTab('Quotes');
+  await app.row('Harbourline').click();
+  await app.tap('Edit');
+  await saveQuote(app);
+  await app.tap('Edit');
+  await app.fill({ Company: 'A real client' });
+
+  await app.openTab('Momentum');
+  await app.tap('Settings');
+  await app.tap('Remove sample records');
+  await app.answer('Remove');
+  await app.openTab('Quotes');
+  await expect(
+    app.text('This quote was deleted. Saving makes a new one.'),
+  ).toBeVisible();
+  await saveQuote(app);
+  await app.tap('Back');
+  await expect(app.row('Q-2027')).toHaveText([/^A real client/]);
+});
+
+test('a double tap on Change status picks no status', async ({ app, page }) => {
+  await createQuote(app);
+  await changeStatus(app, 'Sent');
+  // Timers stand still, so the second tap is quick however slow the machine.
+  await app.button('Change status').hover();
+  await page.clock.pauseAt('2027-03-01T09:10:00Z');
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.runFor(250);
+  await app.button('Declined').click({ force: true });
+  await page.clock.resume();
+  await app.answer('Close');
+  await expect(app.text('Sent')).toBeVisible();
+});
