@@ -4,10 +4,10 @@ import { chromium } from '@playwright/test';
 import { appOn } from '../e2e/support/controls.mjs';
 import { findBrowser } from './findBrowser.mjs';
 
-/** Starts a server with `command`, and hands `use` the app at the address that it prints. */
+/** Starts a server with `command`, and hands `visit` the app at the address that it prints. */
 export async function withServedApp(
   { command: [program, ...words], cwd, page },
-  use,
+  visit,
 ) {
   const browser = await chromium.launch({ executablePath: findBrowser() });
   const server = spawn(program, words, {
@@ -29,7 +29,7 @@ export async function withServedApp(
       locale: 'en-US',
       ...page,
     });
-    await use(appOn(await context.newPage()));
+    await visit(appOn(await context.newPage()));
   } finally {
     await browser.close();
     process.kill(-server.pid);

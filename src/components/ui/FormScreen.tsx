@@ -42,9 +42,8 @@ export default function FormScreen<Values extends FieldValues>({
   const isBehindTabs = useKeyboardState(
     ({ height }) => height > 0 && height < tabBarHeight,
   );
-  const ridesKeyboard =
-    !isBehindTabs &&
-    useWindowDimensions().height / useFontScale() >= HEIGHT_FOR_BOTH;
+  const heightInText = useWindowDimensions().height / useFontScale();
+  const ridesKeyboard = !isBehindTabs && heightInText >= HEIGHT_FOR_BOTH;
   return (
     <Screen {...frame}>
       <DiscardGuard form={form} startsUnsaved={startsUnsaved} />
