@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { isWrite } from '../support/memoryDriver';
@@ -82,4 +82,22 @@ test("Android's back button closes a sheet and leaves the screen", async () => {
   await settle();
   expect(screen.queryByLabelText('Budget')).toBeNull();
   expect(field('Company')).toHaveDisplayValue('Acme');
+});
+
+test('quotes expire on return to the foreground', async () => {
+  await launch();
+  await openTab('Quotes');
+  jest.setSystemTime(new Date(2027, 2, 16, 8));
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('active'),
+    ),
+  );
+  await settle();
+  expect(screen.getByRole('button', { name: /Birch/ })).toHaveTextContent(
+    /Expired/,
+  );
+  expect(screen.getByRole('button', { name: /Harbourline/ })).toHaveTextContent(
+    /Draft/,
+  );
 });

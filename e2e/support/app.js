@@ -4,7 +4,7 @@ import { appOn } from './controls.mjs';
 export { appOn, expect };
 
 /** Monday 1 March 2027, mid-morning in Berlin. */
-export const MONDAY_MORNING = '2027-03-01T09:00:00Z';
+const MONDAY_MORNING = '2027-03-01T09:00:00Z';
 
 export const test = base.extend({
   /** The clock at launch. Set it with `test.use({ now })`. */

@@ -3,12 +3,7 @@ import { selectOne, write } from './database/connection';
 import type { Statement } from './database/sqlDriver';
 import { deleteRow, upsertRow } from './database/statements';
 
-export const REMEMBERED_KEYS = [
-  'currency',
-  'preparedBy',
-  'lastBackupOn',
-] as const;
-export type RememberedKey = (typeof REMEMBERED_KEYS)[number];
+type RememberedKey = 'currency' | 'preparedBy' | 'lastBackupOn';
 
 export async function getRemembered(
   key: RememberedKey,

@@ -13,7 +13,7 @@ import type { SharedFile } from '../types/handoffs';
 const EXPORTS = 'exports';
 
 /** In the cache, the one private place that Android's share sheet can read. */
-export function exportsFolder(): string {
+function exportsFolder(): string {
   return `${CachesDirectoryPath}/${EXPORTS}`;
 }
 

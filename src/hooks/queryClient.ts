@@ -30,6 +30,8 @@ export const queryClient = new QueryClient({
 /** Momentum counts everything, so it goes stale with anything. */
 export function markStale(topics: Topic[]): void {
   for (const topic of [...topics, 'momentum']) {
+    // A first read that began before the write would otherwise pass for fresh.
+    void queryClient.cancelQueries({ queryKey: [topic] });
     void queryClient.invalidateQueries({ queryKey: [topic] });
   }
 }

@@ -15,22 +15,16 @@ export function toMajorUnits(cents: BigSource, currency: string): Big {
   return Big(cents).times(`1e-${digitsOf(currency)}`);
 }
 
-/** "3,600.00" */
-export function formatAmount(
-  cents: BigSource,
-  currency: string,
-  marks: NumberMarks,
-): string {
-  return formatNumber(toMajorUnits(cents, currency), marks, digitsOf(currency));
-}
-
 /** "$3,600.00" */
 export function formatMoney(
   cents: BigSource,
   currency: string,
   marks: NumberMarks,
 ): string {
-  return prefixOf(currency) + formatAmount(cents, currency, marks);
+  return (
+    prefixOf(currency) +
+    formatNumber(toMajorUnits(cents, currency), marks, digitsOf(currency))
+  );
 }
 
 export function formatPriceRange(

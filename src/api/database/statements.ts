@@ -54,7 +54,7 @@ export function allOf(...conditions: (Condition | false)[]): Condition {
 }
 
 /** `instr`, because `%` and `_` are plain characters to it. */
-export function containsWord(word: string): Condition {
+function containsWord(word: string): Condition {
   return { sql: 'instr(searchText, ?)', params: [word] };
 }
 

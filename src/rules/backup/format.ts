@@ -5,7 +5,7 @@ export const BACKUP_FORMAT = 'coaching-workspace-backup';
 /** Raise it whenever an older release would lose something by restoring the file. */
 export const BACKUP_VERSION = 1;
 
-export const BYTES_PER_MEGABYTE = 1_000_000;
+const BYTES_PER_MEGABYTE = 1_000_000;
 export const LARGEST_BACKUP_MEGABYTES = 500;
 export const LARGEST_BACKUP_BYTES =
   LARGEST_BACKUP_MEGABYTES * BYTES_PER_MEGABYTE;

@@ -70,33 +70,12 @@ export function hasOtherFigures(one: QuoteInput, other: QuoteInput): boolean {
   return figuresOf(one) !== figuresOf(other);
 }
 
+const EDITED_FIELDS =
+  'clientName clientCompany clientEmail clientPhone currency discountPct validUntil notes lines programId description quantity unitPriceCents'.split(
+    ' ',
+  );
+
 /** Everything that the form edits, as one text to compare. */
 export function contentOf(quote: QuoteInput): string {
-  const {
-    clientName,
-    clientCompany,
-    clientEmail,
-    clientPhone,
-    currency,
-    discountPct,
-    validUntil,
-    notes,
-  } = quote;
-  const lines = quote.lines.map(line => [
-    line.programId,
-    line.description,
-    line.quantity,
-    line.unitPriceCents,
-  ]);
-  return JSON.stringify([
-    clientName,
-    clientCompany,
-    clientEmail,
-    clientPhone,
-    currency,
-    discountPct,
-    validUntil,
-    notes,
-    lines,
-  ]);
+  return JSON.stringify(quote, EDITED_FIELDS);
 }

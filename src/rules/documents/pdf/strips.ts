@@ -57,7 +57,7 @@ export function rule(
   return { height, marks: [{ kind: 'box', x, y: 0, width, height, color }] };
 }
 
-export function heightOf(strips: Strip[]): number {
+function heightOf(strips: Strip[]): number {
   return strips.reduce((sum, strip) => sum + strip.height, 0);
 }
 
