@@ -9,7 +9,7 @@ import { AppState } from 'react-native';
 import { deleteQuote } from '../../src/api/quotes';
 import { pickUserFile } from '../../src/device/userFiles';
 import { generateWorkspace, storeWorkspace } from '../support/generatedData';
-import { fill, launch, settle, tap } from '../support/phoneApp';
+import { fill, launch, openTab, settle, tap } from '../support/phoneApp';
 import { openEmptyWorkspace } from '../support/records';
 import { backupText, userRows } from '../support/storedData';
 
@@ -117,6 +117,67 @@ test.each([
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByText(/Last backup: never/)).toBeOnTheScreen();
   expectNoCopyLeft();
+});
+
+describe('while a backup is being written', () => {
+  /** Returns a function that lets the held write go on, or fail. */
+  async function startSlowBackup() {
+    await openSettings();
+    const append = files.appendFile.getMockImplementation();
+    let release;
+    files.appendFile
+      .mockImplementationOnce(append)
+      .mockImplementationOnce(async (...piece) => {
+        await new Promise((resolve, reject) => {
+          release = error => (error ? reject(error) : resolve());
+        });
+        await append(...piece);
+      });
+    await tap('Back up');
+    return async error => {
+      release(error);
+      await settle();
+    };
+  }
+
+  test('coming back to Settings cannot start another over the same file', async () => {
+    const release = await startSlowBackup();
+    await tap('Back');
+    await tap('Settings');
+    await tap('Back up');
+    await release();
+    expect(saveDocuments).toHaveBeenCalledTimes(1);
+    expect(
+      JSON.parse(saved['coaching-backup-2027-03-01.json']).quotes,
+    ).toHaveLength(3);
+  });
+
+  test('nothing can be removed, which would take the unsaved file too', async () => {
+    const release = await startSlowBackup();
+    const rows = () =>
+      ['Remove sample records', 'Delete all my data'].map(name =>
+        screen.getByRole('button', { name }),
+      );
+    const areDisabled = () =>
+      rows().map(({ props }) => Boolean(props.accessibilityState.disabled));
+    const during = areDisabled();
+    await release();
+    expect([during, areDisabled()]).toEqual([
+      [true, true],
+      [false, false],
+    ]);
+  });
+
+  test.each([
+    ['gone back', () => tap('Back')],
+    ['opened another tab', () => openTab('Quotes')],
+  ])('a failure reaches someone who has %s', async (_, leave) => {
+    const release = await startSlowBackup();
+    await leave();
+    await release(new Error('ENOSPC'));
+    expect(screen.getByText('Backing up failed')).toBeOnTheScreen();
+    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  });
 });
 
 test('a file that cannot be copied is reported', async () => {

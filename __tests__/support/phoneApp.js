@@ -7,6 +7,7 @@ import {
 } from '@testing-library/react-native';
 import App from '../../App';
 import { openDriver } from '../../src/api/database/openDriver';
+import { useSettingsJob } from '../../src/hooks/fileJobs';
 import { useOpenSheets } from '../../src/hooks/openSheet';
 import { queryClient } from '../../src/hooks/queryClient';
 import { clearListFilters } from '../../src/hooks/viewChoices';
@@ -23,6 +24,7 @@ export async function launch(driver = memoryDriver()) {
   queryClient.clear();
   clearListFilters();
   useOpenSheets.setState({ ids: [] });
+  useSettingsJob.setState(useSettingsJob.getInitialState(), true);
   useWorkspace.setState(useWorkspace.getInitialState());
   openDriver.mockResolvedValue(driver);
   render(<App />);

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import {
   BACKING_UP,
@@ -6,7 +5,11 @@ import {
   exporting,
   useLastBackupDay,
 } from '../../hooks/backups';
-import { useFileJobs, type FileJob } from '../../hooks/fileJobs';
+import {
+  isSettingsShown,
+  useSettingsJobs,
+  type FileJob,
+} from '../../hooks/fileJobs';
 import { openSheet } from '../../hooks/openSheet';
 import { formatDay } from '../../rules/days';
 import ActionRow, { type ActionRowProps } from '../ui/ActionRow';
@@ -16,9 +19,8 @@ import JobStatus from './JobStatus';
 type Row = Pick<ActionRowProps, 'icon' | 'label' | 'hint'> & { job: FileJob };
 
 export default function BackupRows(): ReactElement {
-  const navigation = useNavigation();
   const lastDay = useLastBackupDay();
-  const [state, run] = useFileJobs();
+  const [state, run] = useSettingsJobs();
   const lastBackup =
     lastDay === undefined
       ? ''
@@ -37,7 +39,7 @@ export default function BackupRows(): ReactElement {
       hint: 'Replace your data with a backup.',
       // Someone who left Settings during a long check has changed their mind.
       job: choosingBackup(
-        async backup => navigation.isFocused() && openSheet('restore', backup),
+        async backup => isSettingsShown() && openSheet('restore', backup),
       ),
     },
     {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSheetRef } from 'react-native-actions-sheet';
 import { BACKING_UP, restoring } from '../../hooks/backups';
-import { useFileJobs } from '../../hooks/fileJobs';
+import { useSheetJobs } from '../../hooks/fileJobs';
 import { dayOf, formatDay } from '../../rules/days';
 import type { CheckedBackup } from '../../types/backups';
 import Button from '../ui/Button';
@@ -19,7 +19,7 @@ export default function RestoreSheet({
 }): ReactElement {
   const { file, createdAt, present, counts } = payload;
   const sheet = useSheetRef<'restore'>();
-  const [state, run] = useFileJobs();
+  const [state, run] = useSheetJobs();
   const close = (): void => sheet.current.hide();
   const isBackingUp = state.isBusy && state.job === BACKING_UP;
 

@@ -4,12 +4,15 @@ import ActionRow from '../../components/ui/ActionRow';
 import Notice from '../../components/ui/Notice';
 import ScrollScreen from '../../components/ui/ScrollScreen';
 import Section from '../../components/ui/Section';
+import { useSettingsJob } from '../../hooks/fileJobs';
 import { confirm } from '../../hooks/openSheet';
 import { useDeleteAllData, useRemoveSamples } from '../../hooks/workspace';
 
 export default function Settings(): ReactElement {
   const removeSamples = useRemoveSamples();
   const deleteAll = useDeleteAllData();
+  // A delete also clears temporary files, a backup that is not yet saved among them.
+  const isFileInUse = useSettingsJob(({ isBusy }) => isBusy);
 
   async function askToRemoveSamples(): Promise<void> {
     const message =
@@ -51,6 +54,7 @@ export default function Settings(): ReactElement {
           icon="broom"
           label="Remove sample records"
           hint="The programs and quotes that came with the app."
+          isDisabled={isFileInUse}
           onPress={askToRemoveSamples}
         />
         <ActionRow
@@ -58,6 +62,7 @@ export default function Settings(): ReactElement {
           tone="bad"
           label="Delete all my data"
           hint="Everything on this device."
+          isDisabled={isFileInUse}
           onPress={askToDeleteAll}
         />
       </Section>
