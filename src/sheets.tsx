@@ -1,4 +1,4 @@
-import type { ComponentProps, ElementType } from 'react';
+import type { ComponentProps, ElementType, ReactElement } from 'react';
 import {
   registerSheet,
   type SheetDefinition,
@@ -13,6 +13,8 @@ import ChoiceSheet from './components/ui/ChoiceSheet';
 import ConfirmSheet from './components/ui/ConfirmSheet';
 import CurrencySheet from './components/ui/CurrencySheet';
 import DaySheet from './components/ui/DaySheet';
+import ErrorBoundary from './components/ui/ErrorBoundary';
+import SheetProblem from './components/ui/SheetProblem';
 import type { Program } from './types/programs';
 import type { Day } from './types/time';
 
@@ -48,6 +50,15 @@ const SHEETS: Record<keyof Sheets, ElementType> = {
   'fit-total': FitTotalSheet,
 };
 
-for (const [id, sheet] of Object.entries(SHEETS)) {
-  registerSheet(id, sheet);
+function showProblem(): ReactElement {
+  return <SheetProblem />;
+}
+
+// A sheet that fails must still close, or whoever opened it would get the next one's answer.
+for (const [id, Content] of Object.entries(SHEETS)) {
+  registerSheet(id, (props: object) => (
+    <ErrorBoundary fallback={showProblem}>
+      <Content {...props} />
+    </ErrorBoundary>
+  ));
 }

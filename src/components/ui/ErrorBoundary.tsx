@@ -16,13 +16,14 @@ export default class ErrorBoundary extends Component<
     return { hasFailed: true };
   }
 
-  retry = (): void => {
-    // A read that failed would otherwise throw again from the cache.
+  componentDidCatch(): void {
+    // A read that failed would throw again from the cache, however the user came back to it.
     queryClient.removeQueries({
       predicate: query => query.state.status === 'error',
     });
-    this.setState({ hasFailed: false });
-  };
+  }
+
+  retry = (): void => this.setState({ hasFailed: false });
 
   render(): ReactNode {
     return this.state.hasFailed
