@@ -34,6 +34,11 @@ const sharedSyntaxBans = [
     message: noNetwork,
   },
   {
+    // The file library can also reach the network.
+    selector: 'Identifier[name=/^(downloadFile|uploadFiles)$/]',
+    message: noNetwork,
+  },
+  {
     selector: 'Literal[value=/^#[0-9a-f]{6}$/i]',
     message: 'Colours live in theme.ts.',
   },
