@@ -22,7 +22,7 @@ const RULES = {
   'forecasts/formula.calculateForecast': any.goalAndToday,
   'forecasts/levers.leversOf': tuple(any.lateCalculation),
   'forecasts/advice.suggestionsOf': tuple(any.lateCalculation, any.marks),
-  'forecasts/advice.scenariosOf': tuple(any.calculation),
+  'forecasts/advice.scenariosOf': tuple(any.calculation, any.marks),
   'forecasts/steps.stepsOf': tuple(any.calculation, any.marks),
   'handoffs/phoneLinks.readPhone': tuple(any.typedPhone),
   'handoffs/phoneLinks.phoneLink': tuple(any.dialable),

@@ -33,9 +33,9 @@ async function calculate() {
   return driver;
 }
 
-async function openLastWeeksGoal() {
+async function openLastWeeksGoal(changes) {
   const driver = await launch();
-  await saveForecast('a', aGoalInput(), on('2027-02-22'));
+  await saveForecast('a', aGoalInput(changes), on('2027-02-22'));
   await openTab('Forecast');
   await tap(/^Launch the academy/);
   return driver;
@@ -102,4 +102,64 @@ test('a failed delete leaves the goal on screen', async () => {
   await tap('Delete');
   expect(screen.getByText('Could not save')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+});
+
+test('a check-in gives no verdict until a figure changes', async () => {
+  await openLastWeeksGoal();
+  await tap('Check in');
+  expect(
+    screen.getByText('Update the figures to see where it lands.'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/^Slipped/)).toBeNull();
+  await fill({ 'Remaining work units': '58' });
+  expect(screen.getByText('Slipped 6 days')).toBeOnTheScreen();
+});
+
+describe('a suggested cut', () => {
+  const CUT = /^Cut 13.41 units/;
+  const PACE = '10 a week since 22 Feb 2027';
+
+  beforeEach(async () => {
+    await openLastWeeksGoal({ targetDate: '2027-03-29' });
+    await tap('Check in');
+    await fill({ 'Remaining work units': '50' });
+  });
+
+  test.each([
+    ['in the check-in', [CUT, 'Save']],
+    ['on the saved forecast', ['Save', CUT, 'Save']],
+  ])('applied %s is logged, and is not pace', async (_, taps) => {
+    for (const name of taps) {
+      await tap(name);
+    }
+    expect(
+      screen.getByText(`${PACE}, not counting 13.41 units cut`),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Gained.*Scope cut by 13.41 units$/),
+    ).toBeOnTheScreen();
+  });
+
+  test('is taken back by typing the figure again', async () => {
+    await tap(CUT);
+    await fill({ 'Remaining work units': '50' });
+    await tap('Save');
+    expect(screen.getByText(PACE)).toBeOnTheScreen();
+  });
+});
+
+test('a goal past its target closes without a new one, but only with no work left', async () => {
+  await openLastWeeksGoal({ targetDate: '2027-02-26' });
+  await tap('Check in');
+  await fill({ 'Remaining work units': '0' });
+  await fill({ 'Remaining work units': '0.5' });
+  await tap('Save');
+  expect(screen.getAllByText('Target date is required.')).not.toEqual([]);
+
+  await fill({ 'Remaining work units': '0' });
+  expect(screen.getByText('No work is left')).toBeOnTheScreen();
+  await tap('Save');
+  expect(
+    screen.getByText(/^Since.*Target moved from 26 Feb 2027 to 1 Mar 2027$/),
+  ).toBeOnTheScreen();
 });

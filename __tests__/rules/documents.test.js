@@ -91,10 +91,22 @@ test.each([
   expect(fileNameFrom(`Q-1 ${company}`)).toBe(name);
 });
 
-test('a warning names a few unprintable runs, and counts the rest', () => {
-  const clientCompany = `${'🎉'.repeat(13)} 一 二 三 四 五 六 七`;
-  expect(unprintableWarning(aQuoteDocument({ clientCompany }))).toContain(
-    `“${'🎉'.repeat(12)}…”, “一”, “二”, “三”, “四”, “五” and 2 more.`,
+test('a warning shows the words around a few unprintable characters, and counts the rest', () => {
+  const warning = (...lines) =>
+    unprintableWarning({
+      ...aQuoteDocument(),
+      blocks: [{ kind: 'paragraph', text: lines.join('\n') }],
+    });
+  expect(
+    warning(
+      'We look forward to working with all of you 🎉 in the spring, and to the summer 🌞',
+    ),
+  ).toContain(
+    'show “🎉 🌞” in “…to working with all of you 🎉 in the spring, and to the su…”.',
+  );
+  expect(warning('🎉'.repeat(13))).toContain(`“${'🎉'.repeat(12)}…” in`);
+  expect(warning(...'一二三四五六')).toContain(
+    '“一”, “二”, “三”, “四”, and 2 more.',
   );
   expect(unprintableWarning(aQuoteDocument())).toBeUndefined();
 });

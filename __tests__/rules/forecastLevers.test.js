@@ -159,13 +159,19 @@ test.each([
 });
 
 test('scenarios move the pace by a fifth each way', () => {
-  expect(scenariosOf(aCalculation({ targetDate: '2027-04-19' }))).toEqual([
+  expect(
+    scenariosOf(aCalculation({ targetDate: '2027-04-19' }), US_MARKS),
+  ).toEqual([
     { label: '20% slower', value: '22 Apr 2027, 3 days late', tone: 'bad' },
     { label: '20% faster', value: '7 Apr 2027, 12 days early', tone: 'good' },
   ]);
   expect(
-    scenariosOf(aCalculation({ remainingUnits: 450_000, weeklyVelocity: 1 }))[0]
-      .value,
+    scenariosOf(
+      aCalculation({ remainingUnits: 450_000, weeklyVelocity: 1 }),
+      US_MARKS,
+    )[0].value,
   ).toBe('after the year 9999');
-  expect(scenariosOf(aCalculation({ remainingUnits: 0 }))).toEqual([]);
+  expect(scenariosOf(aCalculation({ remainingUnits: 0 }), US_MARKS)).toEqual(
+    [],
+  );
 });

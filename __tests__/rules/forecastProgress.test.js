@@ -3,7 +3,9 @@ import { describeChart } from '../../src/rules/charts/wording';
 import { daysAfter } from '../../src/rules/days';
 import { forecastReport } from '../../src/rules/documents/forecastReport';
 import { plainTextOf } from '../../src/rules/documents/plainText';
+import { unprintableWarning } from '../../src/rules/documents/printable';
 import { leadOf } from '../../src/rules/forecasts/advice';
+import { NO_CUT, withCut } from '../../src/rules/forecasts/cuts';
 import { calculateForecast } from '../../src/rules/forecasts/formula';
 import {
   burnDownOf,
@@ -17,7 +19,7 @@ function goalAfter(...checkIns) {
   const forecasts = [[0, 60], ...checkIns].map(
     ([days, remainingUnits, changes]) =>
       calculateForecast(
-        aGoalInput({ remainingUnits, ...changes }),
+        aGoalInput({ remainingUnits, cutUnits: 0, ...changes }),
         daysAfter(MONDAY.today, days),
       ),
   );
@@ -52,6 +54,14 @@ test.each([
       'Target moved from 26 Apr 2027 to 3 May 2027',
     ],
   ],
+  [
+    [0, 48, { cutUnits: 12 }],
+    ['Gained 7 days', 'Scope cut by 12 units'],
+  ],
+  [
+    [7, 36, { cutUnits: 14 }],
+    ['Gained 7 days', 'Work fell by 10 units', 'Scope cut by 14 units'],
+  ],
 ])('the check-in %j reads %j', (checkIn, changes) => {
   const goal = goalAfter(checkIn);
   expect(changesOf(goal.log[0], goal, US_MARKS)).toBe(changes.join(' · '));
@@ -68,6 +78,43 @@ describe('observed pace', () => {
       '10 a week since 1 Mar 2027',
       'Lands 19 Apr 2027, 7 days early',
     ]);
+  });
+
+  const CUT = { cutUnits: 13.41 };
+
+  test.each([
+    ['with the check-in', [[7, 36.59, CUT]]],
+    [
+      'later that day',
+      [
+        [7, 50],
+        [7, 36.59, CUT],
+      ],
+    ],
+    [
+      'before a correction',
+      [
+        [7, 36.59, CUT],
+        [7, 36.59],
+      ],
+    ],
+  ])('leaves out work that was cut %s', (_, checkIns) => {
+    expect(pace(...checkIns)).toEqual([
+      '10 a week since 1 Mar 2027, not counting 13.41 units cut',
+      'Lands 10 Apr 2027, 16 days early',
+    ]);
+  });
+
+  test('leaves out every cut since its start, but none before it or taken back', () => {
+    expect(pace([7, 36.59, CUT], [14, 21.59, { cutUnits: 5 }])[0]).toBe(
+      '10 a week since 1 Mar 2027, not counting 18.41 units cut',
+    );
+    expect(pace([0, 46.59, CUT], [7, 36.59])[0]).toBe(
+      '10 a week since 1 Mar 2027',
+    );
+    expect(pace([7, 36.59, CUT], [7, 50])[0]).toBe(
+      '10 a week since 1 Mar 2027',
+    );
   });
 
   test('is not rounded before it gives a date', () => {
@@ -102,6 +149,12 @@ describe('observed pace', () => {
     expect(pace([0, 9000], [7, 8999.99])[1]).toBe('Lands after the year 9999');
     expect(pace([7, 0])).toEqual(['60 a week since 1 Mar 2027']);
   });
+});
+
+test('cuts in one check-in add up, unless the figure was typed back', () => {
+  const first = withCut(NO_CUT, 50, 36.59);
+  expect(withCut(first, 36.59, 30)).toEqual({ units: 20, from: 50 });
+  expect(withCut(first, 55, 36.59)).toEqual({ units: 18.41, from: 55 });
 });
 
 test('the burn-down shows the actual work, the projection through the buffer, and the target', () => {
@@ -192,6 +245,25 @@ describe('a report', () => {
       reportOn('2027-04-22', oldAndLate, finishedInBuffer, goalAfter()),
     ).toMatch(
       '3 goals: 1 late, 1 not up to date, 1 finished.\n• Merger: late\n• Hire leads: finished\n• Launch the academy: not up to date',
+    );
+  });
+
+  test('tells cut work from the rest', () => {
+    const text = reportOn(
+      '2027-03-08',
+      goalAfter([7, 50], [7, 36.59, { cutUnits: 13.41 }]),
+    );
+    expect(text).toMatch('Work fell by 10 units · Scope cut by 13.41 units');
+    expect(text).toMatch('Observed pace: 10 a week');
+  });
+
+  test('names each goal whose title a PDF cannot show, once', () => {
+    const goals = ['Hire leads 🎉', 'Merger', 'Open 🎉 in Lyon'].map(title =>
+      goalAfter([0, 60, { title }]),
+    );
+    const options = { company: COMPANY, marks: US_MARKS, today: MONDAY.today };
+    expect(unprintableWarning(forecastReport(goals, options))).toMatch(
+      'show “🎉” in “Hire leads 🎉”, “🎉” in “Open 🎉 in Lyon”. Send',
     );
   });
 

@@ -1,10 +1,11 @@
 import { stepsOf } from '../../src/rules/forecasts/steps';
 import {
   figuresOf,
+  listingOf,
   notesOf,
   verdictOf,
 } from '../../src/rules/forecasts/wording';
-import { aCalculation, US_MARKS } from '../support/records';
+import { aCalculation, GERMAN_MARKS, US_MARKS } from '../support/records';
 
 const PLAIN = { efficiencyPct: 0, bufferDays: 0 };
 
@@ -50,7 +51,7 @@ test.each([
     { value: '+1 day', caption: 'late', tone: 'bad' },
   ],
 ])('a target of %s is %s', (targetDate, standing, variance) => {
-  expect(verdictOf(aCalculation({ targetDate }))).toBe(
+  expect(verdictOf(aCalculation({ targetDate }), US_MARKS)).toBe(
     `Lands 12 Apr 2027, ${standing}`,
   );
   expect(figure('Schedule variance', { targetDate })).toMatchObject(variance);
@@ -127,4 +128,36 @@ test('the steps use the numbers that were entered', () => {
       'Required velocity: Not achievable, as no days are available',
     ]),
   );
+});
+
+test('days and milestones are grouped like every other number', () => {
+  const huge = {
+    ...PLAIN,
+    remainingUnits: 400_000,
+    totalMilestones: 10_000,
+    completedMilestones: 1200,
+  };
+  expect(figure('Completion', huge).caption).toBe('1,200 of 10,000 milestones');
+  expect(figure('Schedule variance', huge).value).toBe('+279,944 days');
+  expect(verdictOf(aCalculation(huge), GERMAN_MARKS)).toMatch(
+    ', 279.944 days late',
+  );
+});
+
+test.each([
+  ['2027-04-26', {}, ['14 days early', 'good', 'Lands 12 Apr 2027']],
+  [
+    '2027-04-27',
+    {},
+    ['Target has passed', 'bad', 'Forecast was 12 Apr 2027, 14 days early'],
+  ],
+  [
+    '2027-04-27',
+    { remainingUnits: 0, targetDate: '2027-03-04' },
+    ['Finished', 'good', 'With its buffer: 8 Mar 2027, 4 days late'],
+  ],
+])('on %s, a goal with %j is listed as %j', (today, changes, listing) => {
+  expect(
+    Object.values(listingOf(aCalculation(changes), today, US_MARKS)),
+  ).toEqual(listing);
 });

@@ -87,6 +87,14 @@ describe('prefilled mail', () => {
     ).not.toContain('Phone');
   });
 
+  test.each([
+    ['Re: Pricing', 'Re: Pricing'],
+    ['RE:re: Pricing', 'Re: Pricing'],
+    ['Retreat: May', 'Re: Retreat: May'],
+  ])('a reply to "%s" is headed "%s"', (topic, subject) => {
+    expect(inquiryReply(anInquiryInput({ topic }), FIRM).subject).toBe(subject);
+  });
+
   test('a reply goes to the inquirer, without the stored message', () => {
     const mail = inquiryReply(anInquiryInput(), FIRM);
     expect(mail.to).toBe('ann@example.com');

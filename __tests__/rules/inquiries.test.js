@@ -29,6 +29,9 @@ test('every field but the phone is required, and spaces do not count', async () 
 test.each([
   ['first.last+tag@sub.example.co.uk', 'first.last+tag@sub.example.co.uk'],
   ['  ANN@Example.COM ', 'ANN@Example.COM'],
+  ['ann@example.com,', 'ann@example.com'],
+  ['ann@example.com. ', 'ann@example.com'],
+  ['Ann Lee <ann@example.com>;', 'ann@example.com'],
   ['Ann Lee <ann@example.com>', 'ann@example.com'],
 ])('the address "%s" is accepted', async (email, stored) => {
   expect(await problemsOf(anInquiryInput({ email }))).toEqual([]);

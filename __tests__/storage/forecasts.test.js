@@ -13,7 +13,14 @@ import {
   undoCheckIn,
 } from '../../src/api/forecasts';
 import { needsCheckIn } from '../../src/rules/forecasts/checkIns';
-import { aGoalInput, MONDAY, on, openEmptyWorkspace } from '../support/records';
+import { listingOf } from '../../src/rules/forecasts/wording';
+import {
+  aGoalInput,
+  MONDAY,
+  on,
+  openEmptyWorkspace,
+  US_MARKS,
+} from '../support/records';
 
 let driver;
 beforeEach(async () => {
@@ -92,6 +99,22 @@ describe('check-ins', () => {
     expect(latest.log.map(({ id }) => id)).toEqual(['a', 'b']);
     expect({ ...latest.log[0], log: [] }).toEqual(first);
   });
+
+  test.each([
+    [999_000, 13.41],
+    [999_990, 9.99],
+    [1_000_000, 0],
+  ])(
+    'with %d left, a cut of 13.41 is stored as %d',
+    async (remainingUnits, cutUnits) => {
+      await checkInA('b', { remainingUnits, cutUnits: 13.41 });
+      await checkInA('c');
+      expect(await getForecast('a')).toMatchObject({
+        cutUnits: 0,
+        log: [{ cutUnits: 0 }, { cutUnits }],
+      });
+    },
+  );
 
   test('a double tap checks in once, and undoes once', async () => {
     const [second] = await Promise.all([checkInA('b'), checkInA('b')]);
@@ -174,10 +197,49 @@ describe('lists', () => {
     );
   });
 
+  test.each([
+    ['2027-04-26', ['late']],
+    ['2027-04-27', ['late', 'early']],
+  ])(
+    'on %s, Late holds the goals with a red badge: %j',
+    async (today, late) => {
+      const goals = [
+        await save('late', LATE),
+        await save('early'),
+        await save('done', { remainingUnits: 0, targetDate: '2027-03-04' }),
+      ];
+      expect(await listed('', 'late', today)).toEqual(late);
+      expect((await tallyForecasts('', today)).late).toBe(late.length);
+      expect(
+        goalIds(
+          goals.filter(goal => listingOf(goal, today, US_MARKS).tone === 'bad'),
+        ),
+      ).toEqual(late);
+    },
+  );
+
+  test('counts read an index alone, and no list is sorted', async () => {
+    const prepare = jest.spyOn(driver.database, 'prepare');
+    await tallyForecasts('', MONDAY.today);
+    await listed('', 'late');
+    await listForecastsLateFirst('', 0);
+    const plans = [...prepare.mock.calls].map(([sql]) =>
+      driver.database
+        .prepare(`EXPLAIN QUERY PLAN ${sql.replaceAll('?', "''")}`)
+        .all()
+        .map(({ detail }) => detail),
+    );
+    expect(plans).toEqual([
+      ['SCAN forecasts USING COVERING INDEX forecastsInOrder'],
+      ['SCAN forecasts USING INDEX forecastsInOrder'],
+      ['SCAN forecasts USING INDEX forecastsLateFirst'],
+    ]);
+  });
+
   test('a report lists late goals first', async () => {
     await save('a', LATE);
     await save('b');
-    await save('c');
+    await save('c', { remainingUnits: 0, targetDate: '2027-03-04' });
     expect(goalIds(await listForecastsLateFirst('', 0))).toEqual([
       'a',
       'c',

@@ -155,6 +155,7 @@ test.each([
   ],
   ['forecasts.0.completedMilestones', 999, 'above totalMilestones'],
   ['forecasts.0.weeklyVelocity', 0, 'at least 0.01'],
+  ['forecasts.0.cutUnits', -1, 'cutUnits'],
   ['forecasts.0.efficiencyPct', -51, 'between −50 and 50'],
   ['forecasts.0.log', ({ forecasts }) => [forecasts[1]], 'another goalId'],
   ['inquiries.0.message', undefined, 'message is missing'],

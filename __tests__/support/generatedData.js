@@ -90,9 +90,16 @@ function goalOf(random, { day, now }) {
       ...calculateForecast({ ...goalInput(random, on), title }, on),
       id: index === 0 ? goalId : random.id(),
       goalId,
+      cutUnits: 0,
       createdAt: on + now.slice(10),
     };
   });
+  const [first, second] = forecasts;
+  if (second?.remainingUnits < first.remainingUnits) {
+    second.cutUnits = Math.floor(
+      (first.remainingUnits - second.remainingUnits) / 2,
+    );
+  }
   return { ...forecasts.pop(), log: forecasts };
 }
 

@@ -12,9 +12,9 @@ import {
   pageClause,
   type Condition,
 } from './database/statements';
-import { FORECAST_COLUMNS } from './forecastRows';
+import { FORECAST_COLUMNS, LANDS_LATE } from './forecastRows';
 
-const IS_LATE = 'varianceDays > 0';
+const IS_LATE = 'remainingUnits > 0 AND (varianceDays > 0 OR targetDate < ?)';
 const IS_DUE = 'remainingUnits > 0 AND calculatedOn < ?';
 const NEWEST_FIRST = 'createdAt DESC, id DESC';
 
@@ -22,7 +22,7 @@ function inView(view: ForecastView, today: Day): Condition | false {
   if (view === 'due') {
     return { sql: IS_DUE, params: [checkInCutoff(today)] };
   }
-  return view === 'late' && { sql: IS_LATE, params: [] };
+  return view === 'late' && { sql: IS_LATE, params: [today] };
 }
 
 /** Newest first. */
@@ -46,7 +46,7 @@ export function listForecastsLateFirst(
   const where = matchesSearch(search);
   return select<Forecast>(
     `SELECT ${FORECAST_COLUMNS} FROM forecasts INDEXED BY forecastsLateFirst
-     WHERE ${where.sql} ORDER BY ${IS_LATE} DESC, ${NEWEST_FIRST} ${pageClause(page)}`,
+     WHERE ${where.sql} ORDER BY ${LANDS_LATE} DESC, ${NEWEST_FIRST} ${pageClause(page)}`,
     where.params,
   );
 }
@@ -62,7 +62,7 @@ export async function tallyForecasts(
   const [tallies] = await select<ForecastTallies>(
     `SELECT count(*) AS "all", count(*) FILTER (WHERE ${IS_LATE}) AS late, count(*) FILTER (WHERE ${IS_DUE}) AS due
      FROM forecasts INDEXED BY forecastsInOrder WHERE ${where.sql}`,
-    [checkInCutoff(today), ...where.params],
+    [today, checkInCutoff(today), ...where.params],
   );
   return tallies as ForecastTallies;
 }

@@ -21,12 +21,16 @@ const FIELDS: (keyof Forecast)[] = [
   'forecastDate',
   'requiredVelocity',
   'varianceDays',
+  'cutUnits',
   'calculatedOn',
   'createdAt',
 ];
 
 /** The columns of a `Forecast`, which `forecasts` and `forecastLog` share. */
 export const FORECAST_COLUMNS = FIELDS.join();
+
+/** Work is left, and lands late. Written as the index `forecastsLateFirst` has it. */
+export const LANDS_LATE = '(remainingUnits > 0 AND varianceDays > 0)';
 
 export type GoalRow = Forecast & { log: string };
 

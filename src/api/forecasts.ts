@@ -1,5 +1,11 @@
+import { cutWithin } from '../rules/forecasts/cuts';
 import { calculateForecast } from '../rules/forecasts/formula';
-import type { Forecast, Goal, GoalInput } from '../types/forecasts';
+import type {
+  CheckInInput,
+  Forecast,
+  Goal,
+  GoalInput,
+} from '../types/forecasts';
 import type { Moment } from '../types/time';
 import { inTurn, select, write } from './database/connection';
 import { deleteRow, insertRows } from './database/statements';
@@ -7,6 +13,7 @@ import {
   GOAL_COLUMNS,
   goalFromRow,
   insertingGoals,
+  LANDS_LATE,
   logRow,
   replacingForecast,
   type GoalRow,
@@ -16,7 +23,7 @@ import {
 export async function getForecasts(goalIds: string[]): Promise<Goal[]> {
   const rows = await select<GoalRow>(
     `SELECT ${GOAL_COLUMNS} FROM forecasts WHERE goalId IN (SELECT value FROM json_each(?))
-     ORDER BY varianceDays > 0 DESC, createdAt DESC, id DESC`,
+     ORDER BY ${LANDS_LATE} DESC, createdAt DESC, id DESC`,
     [JSON.stringify(goalIds)],
   );
   return rows.map(goalFromRow);
@@ -45,7 +52,7 @@ function newForecast(
   if (!calculation || input.targetDate < today) {
     throw new RangeError('A forecast runs from today to the year 9999');
   }
-  return { ...calculation, id, goalId, createdAt: now };
+  return { ...calculation, id, goalId, cutUnits: 0, createdAt: now };
 }
 
 /** Starts a goal, whose `goalId` is `id`. Saving the same id again changes nothing. */
@@ -71,7 +78,7 @@ export type CheckInKey = Pick<Forecast, 'id' | 'goalId'>;
 /** Saves a new forecast for the goal, and moves the previous one to its log. */
 export function checkIn(
   { id, goalId }: CheckInKey,
-  input: GoalInput,
+  { cutUnits = 0, ...input }: CheckInInput,
   moment: Moment,
 ): Promise<Goal> {
   return inTurn(async commit => {
@@ -79,7 +86,14 @@ export function checkIn(
     if (previous.id === id) {
       return { ...previous, log };
     }
-    const forecast = newForecast(id, goalId, input, moment);
+    const forecast = {
+      ...newForecast(id, goalId, input, moment),
+      cutUnits: cutWithin(
+        cutUnits,
+        previous.remainingUnits,
+        input.remainingUnits,
+      ),
+    };
     await commit([
       ...insertRows('forecastLog', [logRow(previous, log.length)]),
       replacingForecast(forecast),

@@ -16,6 +16,7 @@ import {
 } from '../api/forecasts';
 import { formatDay } from '../rules/days';
 import type {
+  CheckInInput,
   Forecast,
   ForecastFilter,
   Goal,
@@ -79,7 +80,7 @@ export function useSaveForecast(
   });
 }
 
-export function useCheckIn(key: CheckInKey): Write<GoalInput, Goal> {
+export function useCheckIn(key: CheckInKey): Write<CheckInInput, Goal> {
   return useWrite({
     write: (input, moment) => checkIn(key, input, moment),
     stale: ['forecasts'],

@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { deviceMarks } from '../device/locale';
 import {
   calculateTyped,
   goalSchema,
   hasSameInputs,
+  isNoWork,
   milestonesProblem,
   readGoal,
   typedGoalOf,
@@ -120,4 +121,26 @@ export function useLiveCalculation({ control }: GoalForm): Calculation | null {
     () => calculateTyped(typed, { marks: deviceMarks, today }),
     [today, typed],
   );
+}
+
+/**
+ * Fills an empty target with today while no work is left, and returns whether
+ * none is. It empties it again, since "0" is also how "0.5" begins.
+ */
+export function useClosingTarget(form: GoalForm): boolean {
+  const work = useWatch({ control: form.control, name: 'remainingUnits' });
+  const isClosing = isNoWork(work, deviceMarks);
+  const today = useToday();
+  const filledIn = useRef(form.getValues('targetDate') || null);
+  useEffect(() => {
+    const target = form.getValues('targetDate');
+    if (isClosing && (target === '' || target === filledIn.current)) {
+      filledIn.current = today;
+      form.setValue('targetDate', today);
+    } else if (target === filledIn.current) {
+      filledIn.current = null;
+      form.setValue('targetDate', '');
+    }
+  }, [form, isClosing, today]);
+  return isClosing;
 }

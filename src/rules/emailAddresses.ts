@@ -8,9 +8,10 @@ const ADDRESS = new RegExp(
   'i',
 );
 
-/** The bare address, also from a pasted "Ann <ann@example.com>" or mail link. */
+/** The bare address, also from a pasted "Ann <ann@example.com>;" or mail link. */
 export function cleanEmail(typed: string): string {
   return cleanLine(typed)
+    .replace(/[ ,;.]+$/, '')
     .replace(/^[^<>@]*<\s?([^<>]*?)\s?>$/, '$1')
     .replace(/^mailto:/i, '')
     .replace(/’/g, "'");

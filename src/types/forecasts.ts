@@ -29,11 +29,15 @@ export type Calculation = ForecastInput &
 
 export type GoalInput = ForecastInput & { title: string };
 
+export type CheckInInput = GoalInput & Partial<Pick<Forecast, 'cutUnits'>>;
+
 export type Forecast = Calculation & {
   id: string;
   /** Shared by a forecast and the earlier check-ins in its log. */
   goalId: string;
   title: string;
+  /** How much of the fall since the previous forecast was cut, not done. */
+  cutUnits: number;
   createdAt: Instant;
 };
 

@@ -1,4 +1,11 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import { View } from 'react-native';
 import { newId } from '../../device/ids';
 import { deviceMarks } from '../../device/locale';
@@ -8,18 +15,25 @@ import { formContextNow } from '../../hooks/forms';
 import {
   applyChange,
   submitGoal,
+  useClosingTarget,
   useGoalForm,
   useLiveCalculation,
   type GoalForm,
 } from '../../hooks/goalForm';
 import { formatDay } from '../../rules/days';
-import { checkInValuesOf } from '../../rules/forecasts/form';
+import { isFinished } from '../../rules/forecasts/checkIns';
+import {
+  cutWithin,
+  NO_CUT,
+  withCut,
+  type Cut,
+} from '../../rules/forecasts/cuts';
+import { checkInValuesOf, hasSameInputs } from '../../rules/forecasts/form';
 import { slipOf } from '../../rules/forecasts/progress';
 import {
   formatMilestones,
   formatUnits,
-  toneOf,
-  verdictOf,
+  summaryOf,
 } from '../../rules/forecasts/wording';
 import type { ForecastInput, Goal } from '../../types/forecasts';
 import FormScreen from '../ui/FormScreen';
@@ -35,46 +49,83 @@ import Outlook from './Outlook';
 const ASKED_FIRST: GoalFieldName[] = ['remainingUnits', 'completedMilestones'];
 const ASKED_FIRST_WITH_TARGET: GoalFieldName[] = [...ASKED_FIRST, 'targetDate'];
 
-function LiveVerdict({
-  form,
-  goal,
-}: {
-  form: GoalForm;
-  goal: Goal;
-}): ReactElement {
+type PartProps = { form: GoalForm; goal: Goal };
+
+function LiveVerdict({ form, goal }: PartProps): ReactElement {
   const calculation = useLiveCalculation(form);
-  useAnnouncement(calculation ? verdictOf(calculation) : undefined);
+  // Last week's figures, worked out from today, would report a slip that nobody has entered.
+  const isUnchanged = calculation && hasSameInputs(calculation, goal);
+  const result = isUnchanged ? null : calculation;
+  const summary = result && summaryOf(result, deviceMarks);
+  useAnnouncement(summary?.text);
   return (
     <View role="status">
-      {calculation ? (
+      {summary ? (
         <Inline spread>
-          <Typography variant="strong" tone={toneOf(calculation)}>
-            {verdictOf(calculation)}
+          <Typography variant="strong" tone={summary.tone}>
+            {summary.text}
           </Typography>
-          <Typography variant="secondary">
-            {slipOf(goal, calculation)}
-          </Typography>
+          {!isFinished(result) && (
+            <Typography variant="secondary">
+              {slipOf(goal, result, deviceMarks)}
+            </Typography>
+          )}
         </Inline>
       ) : (
         <Typography variant="secondary">
-          Complete the figures to see where it lands.
+          {`${isUnchanged ? 'Update' : 'Complete'} the figures to see where it lands.`}
         </Typography>
       )}
     </View>
   );
 }
 
-function LiveOutlook({ form }: { form: GoalForm }): ReactElement | null {
+function NewTarget({ form, goal }: PartProps): ReactElement {
+  const advice = useClosingTarget(form)
+    ? 'With no work left, today will do.'
+    : 'Choose a new one.';
+  return (
+    <>
+      <Notice
+        tone="caution"
+        icon="calendar-alert"
+        text={`The target of ${formatDay(goal.targetDate)} has passed. ${advice}`}
+      />
+      <GoalField form={form} name="targetDate" />
+    </>
+  );
+}
+
+function cutAfter(
+  cut: Cut,
+  { remainingUnits }: ForecastInput,
+  change?: Partial<ForecastInput>,
+): Cut {
+  return change?.remainingUnits === undefined
+    ? cut
+    : withCut(cut, remainingUnits, change.remainingUnits);
+}
+
+function LiveOutlook({
+  form,
+  cut,
+}: {
+  form: GoalForm;
+  cut: RefObject<Cut>;
+}): ReactElement | null {
   const calculation = useDeferredValue(useLiveCalculation(form));
   return useMemo(
     () =>
       calculation && (
         <Outlook
           calculation={calculation}
-          onApply={change => applyChange(form, calculation, change)}
+          onApply={change => {
+            cut.current = cutAfter(cut.current, calculation, change);
+            applyChange(form, calculation, change);
+          }}
         />
       ),
-    [calculation, form],
+    [calculation, cut, form],
   );
 }
 
@@ -99,16 +150,20 @@ export default function CheckInForm({
   const checkIn = useCheckIn({ id, goalId: goal.goalId });
   // The fields that are seldom changed follow the first two, so that the form opens at once.
   const isFilledIn = useDeferredValue(true, false);
-  const needsTarget = firstValues.targetDate === '';
+  const needsTarget =
+    firstValues.targetDate !== (change?.targetDate ?? goal.targetDate);
+  const cut = useRef(cutAfter(NO_CUT, goal, change));
   const then = `on ${formatDay(goal.calculatedOn)}.`;
 
   const save = (): void =>
-    submitGoal(form, input =>
-      checkIn.run(input, () => {
+    submitGoal(form, input => {
+      const { units, from } = cut.current;
+      const cutUnits = cutWithin(units, from, input.remainingUnits);
+      checkIn.run({ ...input, cutUnits }, () => {
         form.isSettled.current = true;
         onSaved();
-      }),
-    );
+      });
+    });
 
   return (
     <FormScreen
@@ -132,18 +187,9 @@ export default function CheckInForm({
         <GoalField
           form={form}
           name="completedMilestones"
-          hint={`${formatMilestones(goal)} ${then}`}
+          hint={`${formatMilestones(goal, deviceMarks)} ${then}`}
         />
-        {needsTarget && (
-          <>
-            <Notice
-              tone="caution"
-              icon="calendar-alert"
-              text={`The target of ${formatDay(goal.targetDate)} has passed. Choose a new one.`}
-            />
-            <GoalField form={form} name="targetDate" />
-          </>
-        )}
+        {needsTarget && <NewTarget form={form} goal={goal} />}
       </Group>
       {isFilledIn && (
         <>
@@ -151,7 +197,7 @@ export default function CheckInForm({
             form={form}
             except={needsTarget ? ASKED_FIRST_WITH_TARGET : ASKED_FIRST}
           />
-          <LiveOutlook form={form} />
+          <LiveOutlook form={form} cut={cut} />
         </>
       )}
     </FormScreen>

@@ -3,14 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { deviceMarks } from '../../device/locale';
 import { useToday } from '../../hooks/today';
-import { formatDay } from '../../rules/days';
-import { isFinished, needsCheckIn } from '../../rules/forecasts/checkIns';
-import {
-  formatMilestones,
-  standingOf,
-  toneOf,
-} from '../../rules/forecasts/wording';
+import { needsCheckIn } from '../../rules/forecasts/checkIns';
+import { formatMilestones, listingOf } from '../../rules/forecasts/wording';
 import { theme } from '../../theme';
 import type { Forecast } from '../../types/forecasts';
 import Badge from '../ui/Badge';
@@ -41,6 +37,7 @@ function ForecastRow({ forecast, onOpen, onDelete }: Props): ReactElement {
   // A browser ends a drag with a click, which can come after the row has closed.
   const isSwiped = useRef(false);
   const today = useToday();
+  const { badge, tone, landing } = listingOf(forecast, today, deviceMarks);
   return (
     <ReanimatedSwipeable
       ref={swipeable}
@@ -74,15 +71,11 @@ function ForecastRow({ forecast, onOpen, onDelete }: Props): ReactElement {
           {forecast.title}
         </Typography>
         <Typography variant="meta">
-          {formatMilestones(forecast) +
-            (isFinished(forecast) ? ' · No work left' : '')}
+          {formatMilestones(forecast, deviceMarks)}
         </Typography>
         <Inline>
-          <Badge label={standingOf(forecast)} tone={toneOf(forecast)} />
-          <IconText
-            icon="flag-checkered"
-            text={`Lands ${formatDay(forecast.forecastDate)}`}
-          />
+          <Badge label={badge} tone={tone} />
+          <IconText icon="flag-checkered" text={landing} />
         </Inline>
         {needsCheckIn(forecast, today) && (
           <IconText

@@ -42,8 +42,8 @@ export default function GoalLog({ goal }: { goal: Goal }): ReactElement | null {
               <Typography variant="rowTitle">
                 {formatDay(entry.calculatedOn)}
               </Typography>
-              <Typography>{`${formatUnits(entry.remainingUnits, deviceMarks)} left · ${formatMilestones(entry)}`}</Typography>
-              <Typography>{verdictOf(entry)}</Typography>
+              <Typography>{`${formatUnits(entry.remainingUnits, deviceMarks)} left · ${formatMilestones(entry, deviceMarks)}`}</Typography>
+              <Typography>{verdictOf(entry, deviceMarks)}</Typography>
               <Typography variant="secondary">
                 {before
                   ? changesOf(before, entry, deviceMarks)

@@ -61,7 +61,7 @@ function Levers({ calculation, onApply }: Props): ReactElement {
 
 /** What to do about a result, and how it moves with the pace. */
 export default function Outlook({ calculation, onApply }: Props): ReactElement {
-  const scenarios = scenariosOf(calculation);
+  const scenarios = scenariosOf(calculation, deviceMarks);
   return (
     <>
       {isLate(calculation) ? (

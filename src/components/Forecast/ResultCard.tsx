@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { deviceMarks } from '../../device/locale';
+import { isFinished } from '../../rules/forecasts/checkIns';
 import {
   isBorderline,
   isLate,
   notesOf,
-  toneOf,
-  verdictOf,
+  summaryOf,
 } from '../../rules/forecasts/wording';
 import type { Calculation } from '../../types/forecasts';
 import Badge from '../ui/Badge';
@@ -21,7 +22,7 @@ export default function ResultCard({
 }: {
   calculation: Calculation;
 }): ReactElement {
-  const tone = toneOf(calculation);
+  const { text, tone } = summaryOf(calculation, deviceMarks);
   return (
     <Card
       title="Result"
@@ -30,12 +31,19 @@ export default function ResultCard({
           {isBorderline(calculation) && (
             <Badge label="Borderline" tone="caution" />
           )}
-          <Badge label={isLate(calculation) ? 'Late' : 'On time'} tone={tone} />
+          {isFinished(calculation) ? (
+            <Badge label="Finished" tone={tone} />
+          ) : (
+            <Badge
+              label={isLate(calculation) ? 'Late' : 'On time'}
+              tone={tone}
+            />
+          )}
         </Inline>
       }
     >
       <Typography variant="title" tone={tone}>
-        {verdictOf(calculation)}
+        {text}
       </Typography>
       <Figures calculation={calculation} />
       {notesOf(calculation).map(note => (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { deviceMarks } from '../../device/locale';
 import { useToday } from '../../hooks/today';
 import {
   daysBetween,
@@ -55,7 +56,10 @@ export default function Timeline({
     { name: 'Slack', days: -varianceDays, color: theme.tones.good.fill },
   ]
     .filter(({ days }) => days > 0)
-    .map(part => ({ ...part, label: `${part.name} ${formatDays(part.days)}` }));
+    .map(part => ({
+      ...part,
+      label: `${part.name} ${formatDays(part.days, deviceMarks)}`,
+    }));
   const [from, target, forecast] = [
     dated(start, calculatedOn),
     dated('Target', targetDate),

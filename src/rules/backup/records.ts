@@ -78,6 +78,7 @@ const FORECAST_FIELDS: Fields<Forecast> = {
   forecastDate: day,
   requiredVelocity: optional(number({ decimals: 2, min: 0, max: HUGE })),
   varianceDays: number({ decimals: 0, min: -HUGE, max: HUGE }),
+  cutUnits: number(FORECAST_RULES.remainingUnits),
   calculatedOn: day,
   createdAt: instant,
 };

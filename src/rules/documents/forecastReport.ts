@@ -39,19 +39,23 @@ function isOutOfDate(goal: Goal, today: Day): boolean {
 }
 
 /** Finished work is not called late, nor are old figures passed off as today's. */
-function headlineOf(goal: Goal, today: Day): { text: string; tone: Tone } {
+function headlineOf(
+  goal: Goal,
+  marks: NumberMarks,
+  today: Day,
+): { text: string; tone: Tone } {
   const workedOut = formatDay(goal.calculatedOn);
   if (isFinished(goal)) {
     return { text: `The work was finished by ${workedOut}.`, tone: 'good' };
   }
   if (!isOutOfDate(goal, today)) {
-    return { text: `${verdictOf(goal)}.`, tone: toneOf(goal) };
+    return { text: `${verdictOf(goal, marks)}.`, tone: toneOf(goal) };
   }
   const passed = hasTargetPassed(goal, today)
     ? ', and the target has passed'
     : '';
   return {
-    text: `Not updated since ${workedOut}${passed}. The forecast then was ${formatLanding(goal)}.`,
+    text: `Not updated since ${workedOut}${passed}. The forecast then was ${formatLanding(goal, marks)}.`,
     tone: isLate(goal) ? 'bad' : 'caution',
   };
 }
@@ -118,7 +122,7 @@ function sectionOf(goal: Goal, marks: NumberMarks, today: Day): Block[] {
   const isAdviceOfUse = !isFinished(goal) && !isOutOfDate(goal, today);
   return [
     { kind: 'heading', text: goal.title },
-    { kind: 'paragraph', ...headlineOf(goal, today) },
+    { kind: 'paragraph', ...headlineOf(goal, marks, today) },
     progressOf(goal, marks),
     { kind: 'facts', facts: figuresOf(goal, marks) },
     { kind: 'chart', chart: burnDownOf(goal, marks) },

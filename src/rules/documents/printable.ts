@@ -26,7 +26,8 @@ const INVISIBLE =
 const OTHER_SPACES = /[\t\u1680\u205F\u3000]/g;
 const UNBREAKING_HYPHEN = /\u2011/g;
 
-const RUNS_NAMED = 6;
+const PLACES_NAMED = 4;
+const CHARACTERS_AROUND = 30;
 const CHARACTERS_NAMED = 12;
 
 /** The text as a PDF sets it. Nothing that a reader could see is dropped. */
@@ -42,19 +43,40 @@ export function unprintableIn(document: OutgoingDocument): string[] {
   return [...new Set(forPrint(plainTextOf(document)).match(UNPRINTABLE_RUN))];
 }
 
-/** Names the first few runs, or gives nothing if all can be printed. */
+function startOf(text: string, length: number): string {
+  const start = [...text].slice(0, length).join('');
+  return start === text ? text : `${start.trimEnd()}…`;
+}
+
+/** A line's unprintable characters, and the words around the first of them. */
+function placeIn(line: string): string[] {
+  const runs = line.match(UNPRINTABLE_RUN);
+  if (!runs) {
+    return [];
+  }
+  const named = startOf([...new Set(runs)].join(' '), CHARACTERS_NAMED);
+  const at = line.indexOf(runs[0]);
+  // Without its bullet and what follows a colon, a title in a list is the same place as its heading.
+  const lead = line.slice(0, at).replace(/^\s*(• )?/, '');
+  const [rest = ''] = line.slice(at).split(': ');
+  const before =
+    lead.length > CHARACTERS_AROUND
+      ? `…${lead.slice(-CHARACTERS_AROUND).replace(/^\S* /, '')}`
+      : lead;
+  const words = before + startOf(rest, CHARACTERS_AROUND);
+  return [words === named ? `“${named}”` : `“${named}” in “${words}”`];
+}
+
+/** Says where the first few are, or gives nothing if all can be printed. */
 export function unprintableWarning(
   document: OutgoingDocument,
 ): string | undefined {
-  const runs = unprintableIn(document);
-  if (runs.length === 0) {
+  const lines = forPrint(plainTextOf(document)).split('\n');
+  const places = [...new Set(lines.flatMap(placeIn))];
+  if (places.length === 0) {
     return undefined;
   }
-  const named = runs.slice(0, RUNS_NAMED).map(run => {
-    const start = [...run].slice(0, CHARACTERS_NAMED).join('');
-    return `“${start}${start === run ? '' : '…'}”`;
-  });
-  const more =
-    runs.length > RUNS_NAMED ? ` and ${runs.length - RUNS_NAMED} more` : '';
-  return `A PDF cannot show ${named.join(', ')}${more}. Send the text version instead, or remove these characters.`;
+  const others = places.length - PLACES_NAMED;
+  const more = others > 0 ? `, and ${others} more` : '';
+  return `A PDF cannot show ${places.slice(0, PLACES_NAMED).join(', ')}${more}. Send the text version instead, or remove these characters.`;
 }

@@ -33,7 +33,7 @@ function wordingOf(
   if (lever.input === 'targetDate') {
     return {
       action: `Move the target to ${formatDay(lever.value)}`,
-      detail: `${formatDays(calculation.varianceDays)} later`,
+      detail: `${formatDays(calculation.varianceDays, marks)} later`,
     };
   }
   const { input, value } = lever;
@@ -96,7 +96,7 @@ export function slackOf(calculation: Calculation, marks: NumberMarks): string {
   const days =
     varianceDays === 0
       ? 'No slack before the target.'
-      : `${formatDays(-varianceDays)} of slack before the target.`;
+      : `${formatDays(-varianceDays, marks)} of slack before the target.`;
   if (isFinished(calculation)) {
     return days;
   }
@@ -116,12 +116,15 @@ export function slackOf(calculation: Calculation, marks: NumberMarks): string {
 }
 
 /** None for a finished goal, whose date no pace can move. */
-export function scenariosOf(calculation: Calculation): Fact[] {
+export function scenariosOf(
+  calculation: Calculation,
+  marks: NumberMarks,
+): Fact[] {
   const scenario = (word: string, changePct: number): Fact => {
     const landing = scenarioOf(calculation, changePct);
     return {
       label: `${SCENARIO_PCT}% ${word}`,
-      value: formatLanding(landing),
+      value: formatLanding(landing, marks),
       tone: landing ? toneOf(landing) : 'bad',
     };
   };

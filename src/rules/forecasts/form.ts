@@ -52,15 +52,20 @@ export function typedGoalOf(goal: GoalInput, marks: NumberMarks): TypedGoal {
   };
 }
 
-/** A check-in starts from the last figures. A target that has passed is left to be chosen. */
+/** A check-in starts from the last figures. A target that has passed is left to be chosen, if work is left. */
 export function checkInValuesOf(
   goal: GoalInput,
   { marks, today }: FormContext,
 ): TypedGoal {
+  const targetDate = goal.remainingUnits === 0 ? today : '';
   return typedGoalOf(
-    goal.targetDate < today ? { ...goal, targetDate: '' } : goal,
+    goal.targetDate < today ? { ...goal, targetDate } : goal,
     marks,
   );
+}
+
+export function isNoWork(typed: string, marks: NumberMarks): boolean {
+  return readNumber(typed, FORECAST_RULES.remainingUnits, marks).value === 0;
 }
 
 export const MINUS = '−';

@@ -1,11 +1,13 @@
 import Big from 'big.js';
 import type { Calculation, Forecast, Goal } from '../../types/forecasts';
 import type { NumberMarks } from '../../types/locale';
+import type { Day } from '../../types/time';
 import type { Chart, ChartSeries } from '../charts/model';
 import { daysAfter, daysBetween, formatDay } from '../days';
 import { divide, formatNumber } from '../decimals';
 import type { Fact } from '../documents/model';
 import { isFinished } from './checkIns';
+import { cutWithin } from './cuts';
 import { DAYS_IN_WEEK, landingOf } from './formula';
 import {
   formatDays,
@@ -18,11 +20,26 @@ import {
 /** Long enough to even out one odd week, short enough to follow a change of pace. */
 const PACE_WINDOW_DAYS = 4 * DAYS_IN_WEEK;
 
-/** A goal's forecasts in date order. Of several on one day, the last corrects the rest. */
+/**
+ * A goal's forecasts in date order. Of several on one day, the last corrects
+ * the rest, and carries those of their cuts that it did not take back.
+ */
 function dailyForecastsOf(goal: Goal): Forecast[] {
-  const byDay = new Map(
-    [...goal.log, goal].map(entry => [entry.calculatedOn, entry]),
-  );
+  const byDay = new Map<Day, Forecast>();
+  for (const entry of [...goal.log, goal]) {
+    const earlier = byDay.get(entry.calculatedOn);
+    const kept = earlier
+      ? cutWithin(
+          earlier.cutUnits,
+          Big(earlier.remainingUnits).plus(earlier.cutUnits),
+          entry.remainingUnits,
+        )
+      : 0;
+    byDay.set(entry.calculatedOn, {
+      ...entry,
+      cutUnits: Big(entry.cutUnits).plus(kept).toNumber(),
+    });
+  }
   return [...byDay.values()].sort((one, other) =>
     one.calculatedOn < other.calculatedOn ? -1 : 1,
   );
@@ -35,19 +52,30 @@ export function earlierForecastOf(goal: Goal): Forecast | undefined {
     .at(-1);
 }
 
+/** The work cut on the days after an earlier forecast. */
+function cutSince(earlier: Forecast, goal: Goal): Big {
+  return dailyForecastsOf(goal)
+    .filter(({ calculatedOn }) => calculatedOn > earlier.calculatedOn)
+    .reduce((sum, { cutUnits }) => sum.plus(cutUnits), Big(0));
+}
+
 /** "Slipped 6 days" */
-export function slipOf(previous: Calculation, next: Calculation): string {
+export function slipOf(
+  previous: Calculation,
+  next: Calculation,
+  marks: NumberMarks,
+): string {
   const days = daysBetween(previous.forecastDate, next.forecastDate);
   return days === 0
     ? 'Forecast date held'
-    : `${days > 0 ? 'Slipped' : 'Gained'} ${formatDays(Math.abs(days))}`;
+    : `${days > 0 ? 'Slipped' : 'Gained'} ${formatDays(Math.abs(days), marks)}`;
 }
 
 function workChangeOf(done: Big, marks: NumberMarks): string {
   if (done.eq(0)) {
     return 'Work stood still';
   }
-  // Not "done": the work may have been cut.
+  // Not "done": a lower figure may have been typed for work that was dropped.
   return `Work ${done.gt(0) ? 'fell' : 'grew'} by ${formatUnits(done.abs(), marks)}`;
 }
 
@@ -56,14 +84,18 @@ export function changesOf(
   previous: Forecast,
   next: Forecast,
   marks: NumberMarks,
+  cut: Big = Big(next.cutUnits),
 ): string {
-  const changes = [
-    slipOf(previous, next),
-    workChangeOf(
-      Big(previous.remainingUnits).minus(next.remainingUnits),
-      marks,
-    ),
-  ];
+  const done = Big(previous.remainingUnits)
+    .minus(next.remainingUnits)
+    .minus(cut);
+  const changes = [slipOf(previous, next, marks)];
+  if (cut.eq(0) || !done.eq(0)) {
+    changes.push(workChangeOf(done, marks));
+  }
+  if (cut.gt(0)) {
+    changes.push(`Scope cut by ${formatUnits(cut, marks)}`);
+  }
   if (previous.targetDate !== next.targetDate) {
     changes.push(
       `Target moved from ${formatDay(previous.targetDate)} to ${formatDay(next.targetDate)}`,
@@ -74,10 +106,14 @@ export function changesOf(
 
 export function changeSince(
   previous: Forecast,
-  next: Forecast,
+  goal: Goal,
   marks: NumberMarks,
 ): string {
-  return `Since ${formatDay(previous.calculatedOn)}: ${changesOf(previous, next, marks)}`;
+  const cut =
+    previous.calculatedOn < goal.calculatedOn
+      ? cutSince(previous, goal)
+      : Big(goal.cutUnits);
+  return `Since ${formatDay(previous.calculatedOn)}: ${changesOf(previous, goal, marks, cut)}`;
 }
 
 /** The earliest forecast in the window, or else the latest before it; at least a week old. */
@@ -100,14 +136,20 @@ export function observedPaceOf(goal: Goal, marks: NumberMarks): Fact[] {
     return [];
   }
   const days = daysBetween(baseline.calculatedOn, goal.calculatedOn);
-  const done = Big(baseline.remainingUnits).minus(goal.remainingUnits);
+  const cut = cutSince(baseline, goal);
+  const done = Big(baseline.remainingUnits)
+    .minus(goal.remainingUnits)
+    .minus(cut);
   const doneTimesWeek = done.times(DAYS_IN_WEEK);
   const observed = done.gt(0)
     ? `${formatPace(divide(doneTimesWeek, days, 2).toNumber(), marks)} a week`
     : workChangeOf(done, marks);
+  const aside = cut.gt(0)
+    ? `, not counting ${formatUnits(cut, marks)} cut`
+    : '';
   const pace = {
     label: 'Observed pace',
-    value: `${observed} since ${formatDay(baseline.calculatedOn)}`,
+    value: `${observed} since ${formatDay(baseline.calculatedOn)}${aside}`,
   };
   if (isFinished(goal)) {
     return [pace];
@@ -131,7 +173,7 @@ export function observedPaceOf(goal: Goal, marks: NumberMarks): Fact[] {
     pace,
     {
       label,
-      value: `Lands ${formatLanding(landing)}`,
+      value: `Lands ${formatLanding(landing, marks)}`,
       tone: landing ? toneOf(landing) : 'bad',
     },
   ];

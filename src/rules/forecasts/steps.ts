@@ -30,10 +30,10 @@ export function stepsOf(calculation: Calculation, marks: NumberMarks): Fact[] {
   const velocity = number(adjustedVelocityOf(calculation));
   const units = number(calculation.remainingUnits);
   const weeks = number(calculation.weeksRemaining, 1);
-  const work = formatDays(workDaysOf(calculation));
-  const buffer = formatDays(calculation.bufferDays);
+  const work = formatDays(workDaysOf(calculation), marks);
+  const buffer = formatDays(calculation.bufferDays, marks);
   const available = number(availableDaysOf(calculation, calculatedOn));
-  const untilTarget = formatDays(daysBetween(calculatedOn, targetDate));
+  const untilTarget = formatDays(daysBetween(calculatedOn, targetDate), marks);
   const required = formatRequiredVelocity(calculation, marks);
 
   return Object.entries({
@@ -51,6 +51,6 @@ export function stepsOf(calculation: Calculation, marks: NumberMarks): Fact[] {
       requiredVelocity === null
         ? `${required}, as no days are available`
         : `${units} ÷ (${available} ÷ 7) = ${required}`,
-    'Schedule variance': `${formatDay(forecastDate)} against ${formatDay(targetDate)}: ${standingOf(calculation).toLowerCase()}`,
+    'Schedule variance': `${formatDay(forecastDate)} against ${formatDay(targetDate)}: ${standingOf(calculation, marks).toLowerCase()}`,
   }).map(([label, value]) => ({ label, value }));
 }

@@ -2,10 +2,11 @@ import Big, { type BigSource } from 'big.js';
 import type { Tone } from '../../theme';
 import type { Calculation } from '../../types/forecasts';
 import type { NumberMarks } from '../../types/locale';
+import type { Day } from '../../types/time';
 import { formatDay } from '../days';
 import { formatNumber } from '../decimals';
 import type { Fact } from '../documents/model';
-import { countOf } from '../text';
+import { hasTargetPassed, isFinished } from './checkIns';
 import type { Landing } from './formula';
 import { FORECAST_RULES } from './inputs';
 
@@ -19,12 +20,20 @@ export function toneOf(variance: Variance): Tone {
   return isLate(variance) ? 'bad' : 'good';
 }
 
-export function formatDays(days: number): string {
-  return countOf(days, 'day');
+function formatCount(
+  count: BigSource,
+  noun: string,
+  marks: NumberMarks,
+): string {
+  return `${formatNumber(count, marks)} ${noun}${Big(count).eq(1) ? '' : 's'}`;
+}
+
+export function formatDays(days: number, marks: NumberMarks): string {
+  return formatCount(days, 'day', marks);
 }
 
 export function formatUnits(units: BigSource, marks: NumberMarks): string {
-  return `${formatNumber(units, marks)} ${Big(units).eq(1) ? 'unit' : 'units'}`;
+  return formatCount(units, 'unit', marks);
 }
 
 function formatSigned(value: number, marks: NumberMarks): string {
@@ -39,22 +48,65 @@ export function formatPace(rounded: number, marks: NumberMarks): string {
 }
 
 /** "14 days early", "On target", "3 days late" */
-export function standingOf(variance: Variance): string {
+export function standingOf(variance: Variance, marks: NumberMarks): string {
   const days = Math.abs(variance.varianceDays);
   return days === 0
     ? 'On target'
-    : `${formatDays(days)} ${isLate(variance) ? 'late' : 'early'}`;
+    : `${formatDays(days, marks)} ${isLate(variance) ? 'late' : 'early'}`;
 }
 
 /** "12 Apr 2027, 14 days early" */
-export function formatLanding(landing: Landing | null): string {
+export function formatLanding(
+  landing: Landing | null,
+  marks: NumberMarks,
+): string {
   return landing
-    ? `${formatDay(landing.forecastDate)}, ${standingOf(landing).toLowerCase()}`
+    ? `${formatDay(landing.forecastDate)}, ${standingOf(landing, marks).toLowerCase()}`
     : 'after the year 9999';
 }
 
-export function verdictOf(calculation: Calculation): string {
-  return `Lands ${formatLanding(calculation)}`;
+export function verdictOf(
+  calculation: Calculation,
+  marks: NumberMarks,
+): string {
+  return `Lands ${formatLanding(calculation, marks)}`;
+}
+
+/** The line that leads a result. Finished work is not called late for its buffer. */
+export function summaryOf(
+  calculation: Calculation,
+  marks: NumberMarks,
+): { text: string; tone: Tone } {
+  return isFinished(calculation)
+    ? { text: 'No work is left', tone: 'good' }
+    : { text: verdictOf(calculation, marks), tone: toneOf(calculation) };
+}
+
+type Listing = { badge: string; tone: Tone; landing: string };
+
+/** A saved goal as it stands today. Its badge is red exactly when History counts it as late. */
+export function listingOf(
+  goal: Calculation,
+  today: Day,
+  marks: NumberMarks,
+): Listing {
+  const landing = formatLanding(goal, marks);
+  if (isFinished(goal)) {
+    const lead = goal.bufferDays > 0 ? 'With its buffer:' : 'Landed';
+    return { badge: 'Finished', tone: 'good', landing: `${lead} ${landing}` };
+  }
+  if (hasTargetPassed(goal, today)) {
+    return {
+      badge: 'Target has passed',
+      tone: 'bad',
+      landing: `Forecast was ${landing}`,
+    };
+  }
+  return {
+    badge: standingOf(goal, marks),
+    tone: toneOf(goal),
+    landing: `Lands ${formatDay(goal.forecastDate)}`,
+  };
 }
 
 const PER_WEEK = 'units a week';
@@ -69,22 +121,22 @@ export function formatRequiredVelocity(
   return remainingUnits === 0 ? '0' : formatPace(requiredVelocity, marks);
 }
 
-function varianceFigure(calculation: Calculation): Fact {
+function varianceFigure(calculation: Calculation, marks: NumberMarks): Fact {
   const days = Math.abs(calculation.varianceDays);
   const figure = { label: 'Schedule variance', tone: toneOf(calculation) };
   if (days === 0) {
-    return { ...figure, value: standingOf(calculation) };
+    return { ...figure, value: standingOf(calculation, marks) };
   }
   return isLate(calculation)
-    ? { ...figure, value: `+${formatDays(days)}`, caption: 'late' }
-    : { ...figure, value: `−${formatDays(days)}`, caption: 'early' };
+    ? { ...figure, value: `+${formatDays(days, marks)}`, caption: 'late' }
+    : { ...figure, value: `−${formatDays(days, marks)}`, caption: 'early' };
 }
 
-export function formatMilestones({
-  completedMilestones,
-  totalMilestones,
-}: Calculation): string {
-  return `${completedMilestones} of ${countOf(totalMilestones, 'milestone')}`;
+export function formatMilestones(
+  { completedMilestones, totalMilestones }: Calculation,
+  marks: NumberMarks,
+): string {
+  return `${formatNumber(completedMilestones, marks)} of ${formatCount(totalMilestones, 'milestone', marks)}`;
 }
 
 /** The six outputs. */
@@ -98,7 +150,7 @@ export function figuresOf(
     {
       label: 'Completion',
       value: `${formatNumber(completionPct, marks, 1)}%`,
-      caption: formatMilestones(calculation),
+      caption: formatMilestones(calculation, marks),
     },
     {
       label: 'Adjusted velocity',
@@ -117,14 +169,16 @@ export function figuresOf(
       label: 'Forecast date',
       value: formatDay(calculation.forecastDate),
       caption:
-        bufferDays > 0 ? `with ${formatDays(bufferDays)} of buffer` : undefined,
+        bufferDays > 0
+          ? `with ${formatDays(bufferDays, marks)} of buffer`
+          : undefined,
     },
     {
       label: 'Required velocity',
       value: formatRequiredVelocity(calculation, marks),
       caption: calculation.requiredVelocity === null ? undefined : PER_WEEK,
     },
-    varianceFigure(calculation),
+    varianceFigure(calculation, marks),
   ];
 }
 

@@ -66,7 +66,7 @@ export function inquiryMail(inquiry: InquiryInput, firm: Firm): Mail {
 export function inquiryReply(inquiry: InquiryInput, firm: Firm): Mail {
   return {
     to: inquiry.email,
-    subject: `Re: ${inquiry.topic}`,
+    subject: `Re: ${inquiry.topic.replace(/^(?:re ?: ?)+/i, '')}`,
     body: [
       greeting(inquiry.name),
       'Thank you for your inquiry.',

@@ -18,6 +18,11 @@ const EXTENSION =
 const ONE_NUMBER = /^\(?\+?[\d ().·/-]+$/;
 // A slash follows an area code. Any later, and it sets off a second number.
 const SECOND_NUMBER = /^(?:\(?\+\D*\d)?(?:[^\d+]*\d){7}.*\//;
+// So does a space with seven digits on each side, unless a country's prefix explains the length.
+const SPACED_NUMBERS =
+  /^(?!\(?(?:\+|00|01[01]|8\D*10))(?:\D*\d){7,} (?:\D*\d){7}/;
+const LOCAL_NUMBERS = /\d{3}[.-]\d{4} \d{3}[.-]\d{4}/;
+const TWO_NUMBERS = [SECOND_NUMBER, SPACED_NUMBERS, LOCAL_NUMBERS];
 const BRACKETED_ZERO = /^(\(?(?:\+|00) ?(\d{1,3})\)?[ .-]*)\( ?0/;
 // Without brackets, three digits may be a code and more, as in +336 01.
 const BARE_ZERO = /^(\(?\+ ?([2-689]\d)\)?[ .-]+)0/;
@@ -45,7 +50,10 @@ export function readPhone(typed: string): Dialable | null {
     ? labelled
     : labelled.replace(LABEL_AFTER, '');
   const written = text.replace(EXTENSION, '');
-  if (!ONE_NUMBER.test(written) || SECOND_NUMBER.test(written)) {
+  if (
+    !ONE_NUMBER.test(written) ||
+    TWO_NUMBERS.some(pattern => pattern.test(written))
+  ) {
     return null;
   }
   const plus = written.includes('+') ? '+' : '';

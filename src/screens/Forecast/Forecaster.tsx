@@ -10,6 +10,7 @@ import Columns from '../../components/ui/Columns';
 import FormScreen from '../../components/ui/FormScreen';
 import { closeKeyboard } from '../../device/focus';
 import { newId } from '../../device/ids';
+import { deviceMarks } from '../../device/locale';
 import { useAnnouncement } from '../../hooks/announcements';
 import { useSaveForecast } from '../../hooks/forecasts';
 import {
@@ -20,7 +21,7 @@ import {
 } from '../../hooks/goalForm';
 import { showToast } from '../../hooks/toasts';
 import { BLANK_GOAL } from '../../rules/forecasts/form';
-import { verdictOf } from '../../rules/forecasts/wording';
+import { summaryOf } from '../../rules/forecasts/wording';
 import { theme } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -31,7 +32,7 @@ export default function Forecaster({
   const form = useGoalForm(BLANK_GOAL);
   const [result, calculate] = useCalculation(form);
   const saving = useSaveForecast(id, result?.calculatedOn);
-  useAnnouncement(result ? verdictOf(result) : undefined);
+  useAnnouncement(result ? summaryOf(result, deviceMarks).text : undefined);
 
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const resultTop = useRef<number>(undefined);

@@ -6,10 +6,11 @@ import Footer from '../../components/ui/Footer';
 import Screen from '../../components/ui/Screen';
 import SearchableList from '../../components/ui/SearchableList';
 import Typography from '../../components/ui/Typography';
+import { deviceMarks } from '../../device/locale';
 import { previewReport, useForecastsLateFirst } from '../../hooks/forecasts';
 import { useToday } from '../../hooks/today';
 import { needsCheckIn } from '../../rules/forecasts/checkIns';
-import { verdictOf } from '../../rules/forecasts/wording';
+import { listingOf } from '../../rules/forecasts/wording';
 import { countOf } from '../../rules/text';
 import type { Forecast } from '../../types/forecasts';
 
@@ -20,11 +21,13 @@ type ChoiceProps = {
 };
 
 const GoalChoice = memo(({ forecast, isTicked, onToggle }: ChoiceProps) => {
-  const age = needsCheckIn(forecast, useToday()) ? ' · Needs a check-in' : '';
+  const today = useToday();
+  const { badge, landing } = listingOf(forecast, today, deviceMarks);
+  const age = needsCheckIn(forecast, today) ? ' · Needs a check-in' : '';
   return (
     <ActionRow
       label={forecast.title}
-      hint={verdictOf(forecast) + age}
+      hint={`${badge} · ${landing}${age}`}
       isChecked={isTicked}
       onPress={() => onToggle(forecast.goalId)}
     />

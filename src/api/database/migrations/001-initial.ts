@@ -16,6 +16,7 @@ const FORECAST_COLUMNS = `
   forecastDate TEXT NOT NULL CHECK (forecastDate ${DAY}),
   requiredVelocity REAL,
   varianceDays INTEGER NOT NULL,
+  cutUnits REAL NOT NULL CHECK (cutUnits >= 0),
   calculatedOn TEXT NOT NULL CHECK (calculatedOn ${DAY}),
   createdAt TEXT NOT NULL`;
 
@@ -113,8 +114,8 @@ export const initialSchema: string[] = [
     ${FORECAST_COLUMNS},
     searchText TEXT NOT NULL
   ) STRICT`,
-  'CREATE INDEX forecastsInOrder ON forecasts (createdAt, id, varianceDays, calculatedOn, remainingUnits, searchText)',
-  'CREATE INDEX forecastsLateFirst ON forecasts (varianceDays > 0, createdAt, id)',
+  'CREATE INDEX forecastsInOrder ON forecasts (createdAt, id, varianceDays, targetDate, calculatedOn, remainingUnits, searchText)',
+  'CREATE INDEX forecastsLateFirst ON forecasts ((remainingUnits > 0 AND varianceDays > 0), createdAt, id)',
   'CREATE INDEX forecastsByDay ON forecasts (calculatedOn, completionPct, completedMilestones)',
 
   `CREATE TABLE forecastLog (
