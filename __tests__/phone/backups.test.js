@@ -180,6 +180,51 @@ describe('while a backup is being written', () => {
   });
 });
 
+describe('a quote form that is used during a slow “Delete all my data” goes too', () => {
+  async function typeQuote() {
+    const driver = await openWith(3);
+    await openTab('Quotes');
+    await tap('New quote');
+    await fill({ Company: 'Secret Ltd' });
+    await openTab('Momentum');
+    return driver;
+  }
+
+  async function expectGoneAfter(driver, reachForm) {
+    const { batch } = driver;
+    let release;
+    await tap('Settings');
+    await tap('Delete all my data');
+    await fill({ 'Type DELETE to confirm': 'DELETE' });
+    driver.batch = async statements => {
+      driver.batch = batch;
+      await new Promise(resolve => (release = resolve));
+      await batch(statements);
+    };
+    await tap('Delete');
+    await reachForm();
+    await fill({ 'Client name': 'Ann' });
+    release();
+    await settle();
+    await settle();
+    expect(userRows(driver.database).unfinishedQuotes).toEqual([]);
+    expect(screen.queryByDisplayValue(/Secret/)).toBeNull();
+    expect(screen.queryByText(/Secret/)).toBeNull();
+  }
+
+  test('in another tab', async () =>
+    expectGoneAfter(await typeQuote(), () => openTab('Quotes')));
+
+  test('in Momentum’s own stack', async () => {
+    const driver = await typeQuote();
+    screen.unmount();
+    await expectGoneAfter(await launch(driver), async () => {
+      await tap('Back');
+      await tap('Resume');
+    });
+  });
+});
+
 test('a file that cannot be copied is reported', async () => {
   await openSettings();
   offerFile('{}');

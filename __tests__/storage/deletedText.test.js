@@ -137,7 +137,7 @@ describe.each(Object.keys(KINDS))('a deleted %s', kind => {
 });
 
 test.each([
-  ['deleting all data', deleteAllData],
+  ['deleting all data', () => deleteAllData()],
   ['a restore', backup => restoreBackup(fileOf(backup), ignoreProgress)],
 ])('%s leaves none of the old text', async (_, replace) => {
   const emptyBackup = await backupText();

@@ -37,8 +37,12 @@ export async function openWorkspace(openDriver: OpenDriver): Promise<Opening> {
   }
 }
 
-export async function deleteAllData(): Promise<void> {
+/** `closeForms` is called once the data is gone, before the file is rewritten. */
+export async function deleteAllData(closeForms?: () => void): Promise<void> {
   await write(...EMPTYING_USER_TABLES);
+  // A form that was typed in during a long delete has stored itself again.
+  await write({ sql: 'DELETE FROM unfinishedQuotes' }).catch(() => {});
+  closeForms?.();
   await eraseRemnants();
 }
 

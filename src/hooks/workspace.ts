@@ -72,7 +72,7 @@ export function useRemoveSamples(): Write<void, number> {
 
 export function useDeleteAllData(): Write<void, void> {
   return useWrite({
-    write: () => deleteAllData().then(resetAfterReplacingData),
+    write: () => deleteAllData(resetAfterReplacingData),
     stale: [],
     deletes: true,
     done: 'All your data was deleted',
