@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SheetProvider } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,6 +14,8 @@ import ToastHost from './src/components/ui/ToastHost';
 import { useOpenSheets } from './src/hooks/openSheet';
 import { queryClient } from './src/hooks/queryClient';
 import { catchUpShownScreen } from './src/hooks/reads';
+import { useRemnantErasing } from './src/hooks/remnants';
+import { useClockWatch } from './src/hooks/today';
 import { startWorkspace, useStartedWorkspace } from './src/hooks/workspace';
 import TabNavigator from './src/navigators/TabNavigator';
 import WorkspaceProblem from './src/screens/WorkspaceProblem';
@@ -36,12 +38,18 @@ function showProblem(retry: () => void): ReactElement {
   return <WorkspaceProblem problem="unexpected" onRetry={restart} />;
 }
 
-function Workspace(): ReactElement | null {
+/** What goes on for as long as the database is open. */
+function Upkeep(): null {
+  useEffect(catchUpShownScreen, []);
+  useClockWatch();
+  useRemnantErasing();
+  return null;
+}
+
+/** The first screen is drawn while the database opens, and filled in after. */
+function Workspace(): ReactElement {
   const opening = useStartedWorkspace();
-  if (opening === 'starting') {
-    return null;
-  }
-  if (opening !== 'open') {
+  if (opening !== 'open' && opening !== 'starting') {
     return <WorkspaceProblem problem={opening} onRetry={startWorkspace} />;
   }
   return (
@@ -52,8 +60,9 @@ function Workspace(): ReactElement | null {
         onStateChange={catchUpShownScreen}
       >
         <SheetProvider>
-          <TabNavigator />
+          <TabNavigator isReady={opening === 'open'} />
         </SheetProvider>
+        {opening === 'open' && <Upkeep />}
       </NavigationContainer>
     </ErrorBoundary>
   );

@@ -73,6 +73,26 @@ test('what was typed outlives its quote being deleted, and a sample saved unchan
   await expect(app.row('Q-2027')).toHaveText([/^A real client/]);
 });
 
+test('a form whose quote was deleted still keeps what is typed next', async ({
+  app,
+  page,
+}) => {
+  await app.openTab('Quotes');
+  await app.row('Harbourline').click();
+  await app.tap('Edit');
+  await app.openTab('Momentum');
+  await app.tap('Settings');
+  await app.tap('Remove sample records');
+  await app.answer('Remove');
+  await app.openTab('Quotes');
+  await app.fill({ Company: 'A real client' });
+  await page.waitForTimeout(1500);
+  await app.launch();
+  await expect(
+    app.text('You have an unfinished quote for A real client.'),
+  ).toBeVisible();
+});
+
 test('a double tap on Change status picks no status', async ({ app, page }) => {
   await createQuote(app);
   await changeStatus(app, 'Sent');

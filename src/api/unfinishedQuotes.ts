@@ -1,5 +1,5 @@
 import type { UnfinishedQuote } from '../types/quotes';
-import { select, write } from './database/connection';
+import { inTurn, select, selectNumber, write } from './database/connection';
 import type { Statement } from './database/sqlDriver';
 import { deleteRow, upsertRow } from './database/statements';
 
@@ -29,9 +29,23 @@ export function storingUnfinishedQuote(unfinished: UnfinishedQuote): Statement {
 export function saveUnfinishedQuote(
   unfinished: UnfinishedQuote,
 ): Promise<void> {
-  return write(storingUnfinishedQuote(unfinished));
+  return inTurn(async commit => {
+    // The form outlives a quote that is deleted from another tab.
+    const isStored = await selectNumber(
+      'SELECT count(*) FROM quotes WHERE id = ?',
+      [unfinished.quoteId],
+    );
+    await commit([
+      storingUnfinishedQuote(
+        isStored ? unfinished : { ...unfinished, quoteId: null },
+      ),
+    ]);
+  });
 }
 
 export function deleteUnfinishedQuote(id: string): Promise<void> {
-  return write(deleteRow('unfinishedQuotes', id));
+  return write(deleteRow('unfinishedQuotes', id), {
+    // Unlike a saved form, a discarded one must leave nothing in the file.
+    sql: 'UPDATE meta SET hasRemnants = 1 WHERE changes() > 0',
+  });
 }

@@ -39,7 +39,9 @@ export async function openWorkspace(openDriver: OpenDriver): Promise<Opening> {
 
 /** `closeForms` is called once the data is gone, before the file is rewritten. */
 export async function deleteAllData(closeForms?: () => void): Promise<void> {
-  await write(...EMPTYING_USER_TABLES);
+  await write(...EMPTYING_USER_TABLES, {
+    sql: 'UPDATE meta SET seeded = 1, hasRemnants = 1',
+  });
   // A form that was typed in during a long delete has stored itself again.
   await write({ sql: 'DELETE FROM unfinishedQuotes' }).catch(() => {});
   closeForms?.();

@@ -8,16 +8,18 @@ import {
 import { useCallback, useDeferredValue, useId, useMemo } from 'react';
 import { PAGE_SIZE } from '../api/database/statements';
 import { queryClient, type Topic } from './queryClient';
+import { useWorkspace } from './workspace';
 
 type Key = [Topic, ...unknown[]];
 
 /** A covered screen neither reads nor renders, so that it never slows the one in front. */
 function useIsShown(): () => boolean {
   const navigation = useNavigation();
-  return () => navigation.isFocused();
+  return () =>
+    navigation.isFocused() && useWorkspace.getState().opening === 'open';
 }
 
-/** After each navigation: reads what the screen now in front has missed. */
+/** After each navigation, and once the database opens: reads what the screen now in front has missed. */
 export function catchUpShownScreen(): void {
   void queryClient.refetchQueries(
     {

@@ -6,8 +6,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Coverable from '../components/ui/Coverable';
 import { useOpenSheets } from '../hooks/openSheet';
-import { useRemnantErasing } from '../hooks/remnants';
-import { useClockWatch } from '../hooks/today';
 import { useWorkspace } from '../hooks/workspace';
 import type { Tabs } from '../types/navigation';
 import {
@@ -29,8 +27,6 @@ function tabBar(props: BottomTabBarProps): ReactElement {
 
 function FiveTabs(): ReactElement {
   const edition = useWorkspace(workspace => workspace.edition);
-  useClockWatch();
-  useRemnantErasing();
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -53,10 +49,18 @@ function FiveTabs(): ReactElement {
 // One element for good, so that opening a sheet does not render the tabs again.
 const fiveTabs = <FiveTabs />;
 
-export default function TabNavigator(): ReactElement {
+export default function TabNavigator({
+  isReady,
+}: {
+  isReady: boolean;
+}): ReactElement {
   const isCovered = useOpenSheets(({ ids }) => ids.length > 0);
   return (
-    <Coverable role="main" isCovered={isCovered} style={styles.fill}>
+    <Coverable
+      role="main"
+      isCovered={isCovered || !isReady}
+      style={styles.fill}
+    >
       {fiveTabs}
     </Coverable>
   );

@@ -18,7 +18,7 @@ const PROBLEMS = {
   unreadable: {
     icon: 'database-alert-outline',
     title: 'Your data could not be opened',
-    hint: 'Nothing has been changed or deleted. Check that the device has free space, then try again. Do not uninstall the app: that would erase the data.',
+    hint: 'Nothing has been changed or deleted. Check that the device has free space, then try again. Reinstalling the app erases the data, so do that only to restore a backup.',
   },
   unexpected: {
     icon: 'alert-circle-outline',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 
-/** While `isCovered` by a sheet, its content is out of reach of keyboards and screen readers. */
+/** While `isCovered`, its content is out of reach of fingers, keyboards and screen readers. */
 export default function Coverable({
   isCovered,
   ...view
@@ -12,6 +12,7 @@ export default function Coverable({
       {...Platform.select({ web: { inert: isCovered } })}
       aria-hidden={isCovered}
       collapsable={false}
+      pointerEvents={isCovered ? 'none' : undefined}
     />
   );
 }

@@ -61,8 +61,8 @@ export default function Settings(): ReactElement {
           icon="trash-can-outline"
           tone="bad"
           label="Delete all my data"
-          hint="Everything on this device."
-          isDisabled={isFileInUse}
+          hint={deleteAll.isBusy ? 'Deleting…' : 'Everything on this device.'}
+          isDisabled={isFileInUse || deleteAll.isBusy}
           onPress={askToDeleteAll}
         />
       </Section>

@@ -20,8 +20,8 @@ const FORECAST_COLUMNS = `
   calculatedOn TEXT NOT NULL CHECK (calculatedOn ${DAY}),
   createdAt TEXT NOT NULL`;
 
-function notingDeletes(table: string, when = 'TRUE'): string {
-  return `CREATE TRIGGER ${table}Deleted AFTER DELETE ON ${table} WHEN ${when}
+function notingDeletes(table: string): string {
+  return `CREATE TRIGGER ${table}Deleted AFTER DELETE ON ${table}
     BEGIN UPDATE meta SET hasRemnants = 1 WHERE NOT hasRemnants; END`;
 }
 
@@ -141,11 +141,6 @@ export const initialSchema: string[] = [
   'CREATE INDEX inquiriesInOrder ON inquiries (isFollowedUp, createdAt DESC)',
 
   ...['programs', 'quotes', 'forecasts', 'forecastLog', 'inquiries'].map(
-    table => notingDeletes(table),
-  ),
-  // A form that was saved, rather than discarded, lives on as its quote.
-  notingDeletes(
-    'unfinishedQuotes',
-    'NOT EXISTS (SELECT 1 FROM quotes WHERE id = old.id AND updatedAt >= old.updatedAt)',
+    notingDeletes,
   ),
 ];
