@@ -4,7 +4,7 @@ import '../src/api/database/openDriver';
 void import('./showApp');
 
 // Fonts would otherwise load after the first layout, and force a second.
-document.fonts.forEach(font => font.load());
+document.fonts.forEach(({ family }) => document.fonts.load(`1em ${family}`));
 
 // Asks the browser not to evict the database when space runs low.
 void navigator.storage?.persist();

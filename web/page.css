@@ -28,6 +28,19 @@
   font-display: block;
 }
 
+/* Archivo has no Greek or Cyrillic, and a browser's stand-in would be a serif. */
+@font-face {
+  font-family: Archivo-Medium;
+  src: url('../src/assets/fonts/Lato-Bold.ttf');
+  unicode-range: U+370-52F;
+}
+
+@font-face {
+  font-family: Archivo-SemiBold;
+  src: url('../src/assets/fonts/Lato-Bold.ttf');
+  unicode-range: U+370-52F;
+}
+
 html,
 body,
 #root {
@@ -38,6 +51,10 @@ body,
 #root {
   display: flex;
   overflow: clip;
+}
+
+#root * {
+  scrollbar-width: thin;
 }
 
 textarea {

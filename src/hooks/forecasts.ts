@@ -24,7 +24,7 @@ import type {
 } from '../types/forecasts';
 import type { Day } from '../types/time';
 import { confirm, openSheet } from './openSheet';
-import { usePagedList, useRead, type PagedList } from './reads';
+import { preload, usePagedList, useRead, type PagedList } from './reads';
 import { useToday } from './today';
 import { useWrite, type Write } from './writes';
 
@@ -54,6 +54,10 @@ export function useForecastsLateFirst(search: string): PagedList<Forecast> {
 
 export async function previewReport(goalIds: string[]): Promise<void> {
   await openSheet('share-report', { goals: await getForecasts(goalIds) });
+}
+
+export function preloadGoal(goalId: string): Promise<void> {
+  return preload(goalKey(goalId), () => getForecast(goalId));
 }
 
 export function useGoal(goalId: string): Goal | null | undefined {

@@ -38,8 +38,7 @@ import type {
 } from '../types/quotes';
 import type { Day } from '../types/time';
 import { choose, confirm, openSheet } from './openSheet';
-import { queryClient } from './queryClient';
-import { usePagedList, useRead, type PagedList } from './reads';
+import { preload, usePagedList, useRead, type PagedList } from './reads';
 import { useToday } from './today';
 import { useWrite, type Write } from './writes';
 
@@ -70,12 +69,8 @@ export function useQuote(id: string | undefined): Quote | null | undefined {
   );
 }
 
-/** Reads a quote ahead of its screen, which then opens whole in one render. */
 export function preloadQuote(id: string): Promise<void> {
-  return queryClient.prefetchQuery({
-    queryKey: keyOf({ id }),
-    queryFn: () => getQuote(id),
-  });
+  return preload(keyOf({ id }), () => getQuote(id));
 }
 
 export function useClients(search: string): Client[] | undefined {

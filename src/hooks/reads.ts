@@ -48,6 +48,11 @@ export function useRead<Data>(
   }).data;
 }
 
+/** Reads ahead of a screen, which then opens whole in one render. */
+export function preload(key: Key, read: () => Promise<unknown>): Promise<void> {
+  return queryClient.prefetchQuery({ queryKey: key, queryFn: read });
+}
+
 /**
  * Reads once, never from the cache: a form must not start from an old figure.
  * The screen's frame shows first, and the form follows.

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { eraseRemnants } from '../api/database/remnants';
+import { useSettingsJob } from './fileJobs';
 import { queryClient } from './queryClient';
 
 const PAUSE_MS = 1000;
@@ -27,6 +28,7 @@ export function useRemnantErasing(): void {
     const stopWatchingWrites = queryClient
       .getMutationCache()
       .subscribe(waitForQuiet);
+    const stopWatchingFiles = useSettingsJob.subscribe(waitForQuiet);
     const leaving = AppState.addEventListener(
       'change',
       state => state === 'background' && eraseRemnants(),
@@ -35,6 +37,7 @@ export function useRemnantErasing(): void {
       clearTimeout(timer);
       stopWatchingReads();
       stopWatchingWrites();
+      stopWatchingFiles();
       leaving.remove();
     };
   }, []);

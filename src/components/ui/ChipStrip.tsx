@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { theme } from '../../theme';
 
 type Props = {
@@ -20,7 +20,8 @@ export default function ChipStrip({
       role={role}
       aria-label={name}
       keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+      // A mouse has no other way to reach the last chips.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >

@@ -5,7 +5,11 @@ import EmptyState from '../../components/ui/EmptyState';
 import IconButton from '../../components/ui/IconButton';
 import Screen from '../../components/ui/Screen';
 import SearchableList from '../../components/ui/SearchableList';
-import { useForecastDeletion, useForecastList } from '../../hooks/forecasts';
+import {
+  preloadGoal,
+  useForecastDeletion,
+  useForecastList,
+} from '../../hooks/forecasts';
 import { useForecastFilter } from '../../hooks/viewChoices';
 import type { Forecast, ForecastView } from '../../types/forecasts';
 import type { ScreenProps } from '../../types/navigation';
@@ -29,7 +33,10 @@ export default function ForecastHistory({
   const askToDelete = useForecastDeletion();
 
   const open = useCallback(
-    (goalId: string) => navigation.navigate('ForecastDetail', { goalId }),
+    async (goalId: string) => {
+      await preloadGoal(goalId);
+      navigation.navigate('ForecastDetail', { goalId });
+    },
     [navigation],
   );
   const renderItem = useCallback(
