@@ -61,7 +61,10 @@ const EFFECTS = {
     return isAllowed && Object.assign(quote, moved);
   },
   deleteQuote({ quotes, unfinished }, { quoteId }) {
-    unfinished.delete(quoteId);
+    // A form that was typed in after its quote was deleted belongs to none.
+    if (quotes[quoteId]) {
+      unfinished.delete(quoteId);
+    }
     return delete quotes[quoteId];
   },
   expire: ({ quotes }, { moment }) =>
@@ -81,8 +84,7 @@ const EFFECTS = {
   saveInquiry: ({ inquiries }, { inquiryId }) => inquiries.add(inquiryId),
   deleteInquiry: ({ inquiries }, { inquiryId }) =>
     inquiries.delete(inquiryId) || true,
-  leaveUnfinished: ({ quotes, unfinished }, { quoteId }) =>
-    quotes[quoteId] && unfinished.add(quoteId),
+  leaveUnfinished: ({ unfinished }, { quoteId }) => unfinished.add(quoteId),
   restore: () => true,
 };
 
