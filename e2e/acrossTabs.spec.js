@@ -1,10 +1,5 @@
 import { expect, test } from './support/app';
-import {
-  changeStatus,
-  createQuote,
-  saveQuote,
-  startQuoteFrom,
-} from './support/quotes';
+import { saveQuote, startQuoteFrom } from './support/quotes';
 
 for (const [tab, add, field, tile] of [
   ['Programs', 'New program', 'Title', /^Programs:/],
@@ -91,19 +86,4 @@ test('a form whose quote was deleted still keeps what is typed next', async ({
   await expect(
     app.text('You have an unfinished quote for A real client.'),
   ).toBeVisible();
-});
-
-test('a double tap on Change status picks no status', async ({ app, page }) => {
-  await createQuote(app);
-  await changeStatus(app, 'Sent');
-  // Timers stand still, so the second tap is quick however slow the machine.
-  await app.button('Change status').hover();
-  await page.clock.pauseAt('2027-03-01T09:10:00Z');
-  await page.mouse.down();
-  await page.mouse.up();
-  await page.clock.runFor(250);
-  await app.button('Declined').click({ force: true });
-  await page.clock.resume();
-  await app.answer('Close');
-  await expect(app.text('Sent')).toBeVisible();
 });

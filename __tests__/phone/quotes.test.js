@@ -101,3 +101,17 @@ test('quotes expire on return to the foreground', async () => {
     /Draft/,
   );
 });
+
+test('the second half of a double tap on Change status picks no status', async () => {
+  await launch();
+  await openTab('Quotes');
+  await tap(/Birch/);
+  fireEvent.press(screen.getByRole('button', { name: 'Change status' }));
+  await act(() => jest.advanceTimersByTimeAsync(150));
+  fireEvent.press(screen.getByRole('button', { name: 'Declined' }));
+  await settle();
+  expect(screen.queryByText('Marked as declined')).toBeNull();
+
+  await tap('Declined');
+  expect(screen.getByText('Marked as declined')).toBeOnTheScreen();
+});

@@ -50,6 +50,7 @@ export async function reopenGoal(app, instant, title = ACADEMY['Goal title']) {
   await app.launch(instant);
   await openHistory(app);
   await app.row(title).click();
+  await expect(app.button('Check in')).toBeVisible();
 }
 
 export async function checkIn(app, remaining, completed, fields) {
