@@ -1,5 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { PagedList } from '../../hooks/reads';
 import { theme } from '../../theme';
@@ -55,7 +61,8 @@ export default function RecordList<Item>({
     ),
     [header, inPlaceOfRows, items, loadMore, renderItem],
   );
-  return items ? rows : <SlowRead />;
+  // A screen's first frame does not wait for its rows.
+  return useDeferredValue(items !== undefined) ? rows : <SlowRead />;
 }
 
 const styles = StyleSheet.create({
