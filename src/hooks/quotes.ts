@@ -42,11 +42,9 @@ import { preload, usePagedList, useRead, type PagedList } from './reads';
 import { useToday } from './today';
 import { useWrite, type Write } from './writes';
 
-const keyOf = ({ id }: { id: string }): ['quotes', 'one', string] => [
-  'quotes',
-  'one',
-  id,
-];
+function keyOf({ id }: { id?: string }): ['quotes', 'one', string | undefined] {
+  return ['quotes', 'one', id];
+}
 
 export function useQuoteList(
   filter: QuoteFilter,
@@ -64,7 +62,7 @@ export function useQuoteList(
 
 export function useQuote(id: string | undefined): Quote | null | undefined {
   return useRead(
-    ['quotes', 'one', id],
+    keyOf({ id }),
     id === undefined ? skipToken : () => getQuote(id),
   );
 }
